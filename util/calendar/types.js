@@ -49,7 +49,7 @@
  * @property {Repeat | null} repeat
  *
  * @typedef {object} EventChanges Only the keys that the user changed are present.
- * @property {string} [calendarId]
+ * @property {string} [calendarId] Needs `canChangeCalendar`, and scope `future` for a series.
  * @property {string} [title]
  * @property {string | null} [location]
  * @property {string | null} [notes]
@@ -59,6 +59,10 @@
  * @property {Repeat | null} [repeat] For a single event, or for a series with scope `future`.
  *
  * @typedef {'this' | 'future'} Scope Required for an occurrence of a series.
+ *
+ * @typedef {'notSynced' | 'laterEdits' | 'editedOccurrence' | 'notOrganizer' | 'complexRule'
+ *   | 'dayMove' | 'seriesCalendar' | 'locationAlarm'} RefusalReason
+ *   The `reason` of a `refused` error; docs/platform-behaviour.md says when each occurs.
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus
  *
