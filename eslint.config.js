@@ -98,4 +98,6 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['test/{unit,components,support}/**'], languageOptions: { globals: globals.jest } },
+  // fast-check documents its default export.
+  { files: ['test/**'], rules: { 'import/no-named-as-default-member': 'off' } },
 ]);

@@ -1,0 +1,3 @@
+export default function TimeOverlay() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TimeOverlayTrigger({ children }) {
+  return children;
+}

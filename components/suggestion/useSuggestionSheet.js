@@ -1,0 +1,3 @@
+export default function useSuggestionSheet() {
+  return function showSuggestion() {};
+}

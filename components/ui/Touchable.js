@@ -1,0 +1,24 @@
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+import { useTheme } from '../../context/ThemeProvider';
+import { withAlpha } from '../../util/theme/tokens';
+
+const HAS_RIPPLE = Platform.OS === 'android';
+
+/** A Pressable with the platform's pressed state. The ripple is clipped to the border radius. */
+export default function Touchable({ style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      android_ripple={{ color: withAlpha(colors.onBackground, 0.14), foreground: true }}
+      {...props}
+      style={({ pressed }) => [HAS_RIPPLE ? styles.clipped : pressed && styles.pressed, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  pressed: { opacity: 0.55 },
+});

@@ -1,0 +1,37 @@
+import { useDisplay } from '../context/DisplayProvider';
+import { addDays, addMonths, countDaysBetween } from '../util/time/dateKeys';
+import { getDayAccessibilityLabel } from '../util/timeline/dayText';
+import getMonthWeekKeys from '../util/timeline/getMonthWeekKeys';
+import { useCalendarsById } from './useCalendars';
+import useWeeks from './useWeeks';
+
+const MAX_DOT_COUNT = 3;
+
+/** Returns, by date key, everything that a day of the month grid shows. */
+export default function useMonthMarks(
+  monthStartKey,
+  { selectedDateKey, minDateKey = '', longPressLabel },
+) {
+  const display = useDisplay();
+  const calendarsById = useCalendarsById();
+  const { entriesByDate } = useWeeks(getMonthWeekKeys(monthStartKey, display.weekStart));
+
+  function createMark(dateKey) {
+    const entries = entriesByDate[dateKey];
+    const colors = entries?.flatMap(
+      ({ event }) => calendarsById.get(event.calendarId)?.color ?? [],
+    );
+    return {
+      label: getDayAccessibilityLabel(dateKey, entries, display),
+      longPressLabel,
+      dotColors: [...new Set(colors)].slice(0, MAX_DOT_COUNT),
+      isToday: dateKey === display.todayKey,
+      isSelected: dateKey === selectedDateKey,
+      isDisabled: dateKey < minDateKey,
+    };
+  }
+
+  const dayCount = countDaysBetween(monthStartKey, addMonths(monthStartKey, 1));
+  const dateKeys = Array.from({ length: dayCount }, (_, index) => addDays(monthStartKey, index));
+  return Object.fromEntries(dateKeys.map((dateKey) => [dateKey, createMark(dateKey)]));
+}
