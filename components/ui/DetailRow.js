@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
+import ColorDot from './ColorDot';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -12,6 +13,7 @@ import Touchable from './Touchable';
  *
  * @param {string} [props.description] A muted line below the label.
  * @param {string} [props.value] Muted text at the end.
+ * @param {string} [props.valueDotColor] Puts a dot of this colour before the value.
  * @param {boolean} [props.hasChevron] By default, when the row has `onPress` and a `value`.
  * @param {React.ReactNode} [props.children] A control at the end.
  */
@@ -22,6 +24,7 @@ export default function DetailRow({
   color,
   description,
   value,
+  valueDotColor,
   onPress,
   hasChevron = Boolean(onPress && value),
   children,
@@ -44,9 +47,12 @@ export default function DetailRow({
           )}
         </View>
         {value && (
-          <Text color="onBackgroundMuted" style={styles.value}>
-            {value}
-          </Text>
+          <View style={styles.value}>
+            {valueDotColor && <ColorDot color={valueDotColor} />}
+            <Text color="onBackgroundMuted" style={styles.valueText}>
+              {value}
+            </Text>
+          </View>
         )}
       </View>
       {children}
@@ -75,6 +81,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   labels: { flexShrink: 1, gap: 1 },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  valueText: { flexShrink: 1 },
   chevron: { marginLeft: -10, marginRight: -4 },
 });

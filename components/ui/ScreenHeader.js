@@ -2,14 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from './Text';
 
-/** A centred title between the optional `start` and `end` elements. */
+/** An optional centred title between the optional `start` and `end` elements. */
 export default function ScreenHeader({ title, start, end }) {
   return (
     <View style={styles.header}>
       <View style={[styles.side, styles.start]}>{start}</View>
-      <Text variant="heading" role="heading" style={styles.title}>
-        {title}
-      </Text>
+      {title && (
+        <Text variant="heading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      )}
       <View style={[styles.side, styles.end]}>{end}</View>
     </View>
   );
