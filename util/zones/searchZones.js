@@ -1,3 +1,4 @@
+import { formatZoneCity } from '../time/format';
 import { MINUTES_PER_HOUR } from '../time/units';
 import { getOffsetMinutes } from '../time/zones';
 import { getSupportedZoneName, getZones } from './zoneList';
@@ -78,6 +79,18 @@ function searchByOffset({ sign, hours, minutesPrefix }, nowMs) {
         `${absoluteMinutes % MINUTES_PER_HOUR}`.padStart(2, '0').startsWith(minutesPrefix)
       );
     });
+}
+
+/**
+ * Returns the keyword that explains why `zone` matches `query`, such as "Mumbai" for Asia/Kolkata.
+ * Returns undefined when the zone's own name explains it.
+ */
+export function findMatchedKeyword(zone, query) {
+  const phrase = normalizeWords(query);
+  const isMatch = (term) => normalizeWords(term).includes(phrase);
+  return isMatch(zone.name)
+    ? undefined
+    : [...zone.keywords, ...zone.aliases.map(formatZoneCity)].find(isMatch);
 }
 
 /**

@@ -1,4 +1,4 @@
-import searchZones from '../../../util/zones/searchZones';
+import searchZones, { findMatchedKeyword } from '../../../util/zones/searchZones';
 import { getSupportedZoneName, getZones } from '../../../util/zones/zoneList';
 
 const JANUARY_MS = Date.parse('2027-01-11T10:00:00Z');
@@ -77,4 +77,12 @@ test.each(['Atlantis', '+25', '(.*', '東京', '😀'])('finds nothing for "%s"'
 
 test('prefers the current name when the runtime accepts it', () => {
   expect(getSupportedZoneName(searchZones('Calcutta', JANUARY_MS)[0])).toBe('Asia/Kolkata');
+});
+
+test.each([
+  ['mumb', 'Mumbai'],
+  ['calcutta', 'Calcutta'],
+  ['kolkata', undefined],
+])('explains the match for "%s" with the keyword %s', (query, expectedKeyword) => {
+  expect(findMatchedKeyword(searchZones(query, JANUARY_MS)[0], query)).toBe(expectedKeyword);
 });

@@ -1,0 +1,60 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeProvider';
+import { useCalendars } from '../../hooks/useCalendars';
+import groupCalendarsByAccount from '../../util/calendar/groupCalendarsByAccount';
+import DetailRow from '../ui/DetailRow';
+import Text from '../ui/Text';
+import CalendarRow from './CalendarRow';
+import SettingsSection from './SettingsSection';
+
+export default function CalendarsSection() {
+  const { colors } = useTheme();
+  const { data: calendars, isError, refetch } = useCalendars();
+
+  return (
+    <SettingsSection title="Calendars">
+      {!calendars && !isError && (
+        <ActivityIndicator
+          aria-label="Loading calendars"
+          color={colors.primary}
+          style={styles.spinner}
+        />
+      )}
+      {!calendars && isError && (
+        <DetailRow
+          label="Couldn’t load your calendars"
+          value="Try again"
+          onPress={() => refetch()}
+        />
+      )}
+      {calendars?.length === 0 && (
+        <DetailRow
+          label="No calendars yet"
+          description="Add an account in your phone’s settings, and its calendars appear here."
+        />
+      )}
+      {groupCalendarsByAccount(calendars ?? []).map((account) => (
+        <View key={account.sourceName}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="onBackgroundMuted"
+            role="heading"
+            style={styles.account}
+          >
+            {account.sourceName}
+          </Text>
+          {account.calendars.map((calendar) => (
+            <CalendarRow key={calendar.id} calendar={calendar} />
+          ))}
+        </View>
+      ))}
+    </SettingsSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: 16 },
+  account: { marginBottom: -4, paddingHorizontal: 14, paddingTop: 12 },
+});
