@@ -165,5 +165,10 @@ export function mergeEdits(base, edits, values) {
       delete merged[name];
     }
   }
+  if (merged.isAllDay === false) {
+    // The source has no times of its own, so the ones on screen are the user's choice.
+    merged.startMinutes ??= base.fields.startMinutes;
+    merged.durationMinutes ??= base.fields.durationMinutes;
+  }
   return 'alarmOffset' in merged ? { ...merged, replacedAlarmOffset } : merged;
 }

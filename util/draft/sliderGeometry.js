@@ -13,10 +13,10 @@ const MIN_DURATION_SPAN_MINUTES = 2 * MINUTES_PER_HOUR;
 const MIN_DURATION_HEADROOM_MINUTES = 15;
 
 /** The day strip extends past both midnights, so that the marker never sits on its edge. */
-export const STRIP_START_MINUTES = -45;
+export const STRIP_START_MINUTES = -30;
 export const STRIP_END_MINUTES = MINUTES_PER_DAY + 90;
 /** A resting marker outside these fractions of the strip's width is centred again. */
-const MIN_RESTING_FRACTION = 0.15;
+const MIN_RESTING_FRACTION = 0.2;
 const MAX_RESTING_FRACTION = 0.75;
 
 /** Auto-scroll speed in minutes per second, per point of overshoot. It grows during a hold. */
@@ -34,16 +34,18 @@ export function snapToStep(minutes) {
   return Math.floor(minutes / STEP_MINUTES + 0.5) * STEP_MINUTES;
 }
 
-/** Returns the resting viewport of the day strip. `current` is kept while the marker fits it. */
+/**
+ * Returns the resting viewport of the day strip, which stays near the optional `current` one while
+ * the marker fits that. It starts at a half hour, so that no hour label is cut by an edge.
+ */
 export function getStartViewport(startMinutes, current) {
   'worklet';
   const fraction = current ? (startMinutes - current.startMinutes) / MAX_SPAN_MINUTES : -1;
-  if (fraction >= MIN_RESTING_FRACTION && fraction <= MAX_RESTING_FRACTION) {
-    return current;
-  }
-  const centredMinutes = startMinutes - MAX_SPAN_MINUTES / 2;
+  const isMarkerInView = fraction >= MIN_RESTING_FRACTION && fraction <= MAX_RESTING_FRACTION;
+  const leftMinutes = isMarkerInView ? current.startMinutes : startMinutes - MAX_SPAN_MINUTES / 2;
+  const alignedMinutes = (Math.floor(leftMinutes / MINUTES_PER_HOUR) + 0.5) * MINUTES_PER_HOUR;
   return {
-    startMinutes: clamp(centredMinutes, STRIP_START_MINUTES, STRIP_END_MINUTES - MAX_SPAN_MINUTES),
+    startMinutes: clamp(alignedMinutes, STRIP_START_MINUTES, STRIP_END_MINUTES - MAX_SPAN_MINUTES),
     spanMinutes: MAX_SPAN_MINUTES,
   };
 }

@@ -1,4 +1,4 @@
-/** Builds the `DraftSource` of an event that does not exist yet. */
+/** Builds the `DraftSource` for each way of opening the editor. */
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import { getDateKey, getMinutesOfDay, toInstantMs } from '../time/zones';
 import { DEFAULT_DURATION_MINUTES, MORNING_START_MINUTES } from './draft';
@@ -37,4 +37,9 @@ export function createBlankSource({ dateKey, startMinutes, template, settings, t
 export function createDuplicateSource({ title, location, notes, timing, alarms }) {
   const relativeAlarms = alarms.filter((alarm) => alarm.type === 'relative');
   return { title, location, notes, timing, alarms: relativeAlarms, repeat: null };
+}
+
+/** Returns `event` as `EventDetails`, for use until the stored details have been read. */
+export function createPlaceholderDetails(event) {
+  return { ...event, alarms: [], repeat: null, hasGuests: false };
 }

@@ -114,6 +114,14 @@ describe('after an outside change', () => {
     });
   });
 
+  test('a switch from all-day keeps its times once the event is timed', () => {
+    const edits = createEdits(createBase({ timing: ALL_DAY_TIMING }), { isAllDay: false });
+    const timing = createTimedTiming('2027-03-09T23:00Z', '2027-03-10T22:59Z');
+    expect(getEventChanges(createBase({ timing }), edits)).toEqual({
+      timing: createTimedTiming('2027-03-10T08:00Z', '2027-03-10T09:00Z'),
+    });
+  });
+
   test('a changed alarm replaces the one that the user saw', () => {
     const base = createBase({ alarms: createRelativeAlarms(-10) });
     const edits = createEdits(base, { alarmOffset: -30 });

@@ -1,0 +1,25 @@
+import { useCalendars } from '../../hooks/useCalendars';
+import { getTargetCalendars } from '../../util/draft/targetCalendars';
+import getErrorMessage from '../../util/calendar/getErrorMessage';
+import Notice from './Notice';
+
+/** Says why a new event has no calendar. */
+export default function NoCalendarNotice() {
+  const { data: calendars, error, refetch } = useCalendars();
+  if (!calendars) {
+    return (
+      error && (
+        <Notice
+          text={getErrorMessage(error, 'load')}
+          actionLabel="Try again"
+          onAction={() => refetch()}
+        />
+      )
+    );
+  }
+  return getTargetCalendars(calendars).length === 0 ? (
+    <Notice text="No calendar accepts new events." />
+  ) : (
+    <Notice text="The calendars that accept new events are hidden. Pick one below to save this event." />
+  );
+}
