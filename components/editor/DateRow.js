@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   date: { flexShrink: 1, fontSize: 15 },
-  allDay: { gap: 10, paddingLeft: 4, paddingRight: 0, paddingHorizontal: 0 },
+  allDay: { gap: 10, paddingLeft: 4, paddingRight: 0 },
 });

@@ -16,7 +16,14 @@ import RepeatRow from './RepeatRow';
 import TextFieldRow from './TextFieldRow';
 
 /** The rows below the time controls. The alarm and the repeat are blank until `isLoaded`. */
-export default function DetailFields({ base, draft, errors, editedEvent, isLoaded, onEdit }) {
+export default function DetailFields({
+  base,
+  draft,
+  locationError,
+  editedEvent,
+  isLoaded,
+  onEdit,
+}) {
   const { capabilities } = useServices().calendar;
   const { alarms } = base.source;
   const { repeat } = draft;
@@ -27,7 +34,7 @@ export default function DetailFields({ base, draft, errors, editedEvent, isLoade
         label="Location"
         placeholder="Add a place"
         value={draft.location}
-        error={errors.location}
+        error={locationError}
         onChangeText={(location) => onEdit({ location })}
       />
       {isLoaded ? (
@@ -52,12 +59,7 @@ export default function DetailFields({ base, draft, errors, editedEvent, isLoade
         <DetailRow icon={Repeat} label="Repeat" />
       )}
       {repeat && repeat.frequency !== 'custom' && (
-        <RepeatEndRow
-          repeat={repeat}
-          dateKey={draft.dateKey}
-          error={errors.repeat}
-          onEdit={onEdit}
-        />
+        <RepeatEndRow repeat={repeat} dateKey={draft.dateKey} onEdit={onEdit} />
       )}
       <CalendarRow
         calendarId={draft.calendarId}

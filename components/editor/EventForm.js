@@ -16,6 +16,7 @@ import DateRow from './DateRow';
 import DeleteRow from './DeleteRow';
 import DetailFields from './DetailFields';
 import EditorHeader from './EditorHeader';
+import InlineMessage from './InlineMessage';
 import NoCalendarNotice from './NoCalendarNotice';
 import TimedSection from './TimedSection';
 import TitleField from './TitleField';
@@ -109,6 +110,7 @@ export default function EventForm({ source, editedEvent, isLoading, notice }) {
               onPickDate={pickDate}
               onEdit={editFields}
             />
+            {errors.date && <InlineMessage isError text={errors.date} />}
             <View style={styles.timing}>
               {draft.isAllDay ? (
                 <AllDaySection
@@ -125,7 +127,7 @@ export default function EventForm({ source, editedEvent, isLoading, notice }) {
           <DetailFields
             base={base}
             draft={draft}
-            errors={errors}
+            locationError={errors.location}
             editedEvent={editedEvent}
             isLoaded={!isLoading}
             onEdit={editFields}

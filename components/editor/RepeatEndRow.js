@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import { useSheets } from '../../context/SheetContext';
@@ -7,7 +6,6 @@ import { formatRepeatEnd } from '../../util/draft/repeatText';
 import MonthSheet from '../month/MonthSheet';
 import DetailRow from '../ui/DetailRow';
 import MenuSheet from '../ui/MenuSheet';
-import InlineMessage from './InlineMessage';
 
 const SHEET_TITLE = 'Repeat until';
 const OPTIONS = [
@@ -15,7 +13,7 @@ const OPTIONS = [
   { value: 'never', label: 'No end date' },
 ];
 
-export default function RepeatEndRow({ repeat, dateKey, error, onEdit }) {
+export default function RepeatEndRow({ repeat, dateKey, onEdit }) {
   const display = useDisplay();
   const { showSheet } = useSheets();
 
@@ -44,18 +42,11 @@ export default function RepeatEndRow({ repeat, dateKey, error, onEdit }) {
   }
 
   return (
-    <>
-      <DetailRow
-        icon={Flag}
-        label="Until"
-        value={formatRepeatEnd(repeat, display)}
-        onPress={pickEnd}
-      />
-      {error && <InlineMessage isError text={error} style={styles.error} />}
-    </>
+    <DetailRow
+      icon={Flag}
+      label="Until"
+      value={formatRepeatEnd(repeat, display)}
+      onPress={pickEnd}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  error: { marginHorizontal: 14, marginBottom: 12 },
-});

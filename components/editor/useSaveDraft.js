@@ -16,10 +16,24 @@ import useWriteErrorHandler from '../events/useWriteErrorHandler';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import useSaveReporter from './useSaveReporter';
 
-const NEW_RULE_SCOPE_OPTIONS = {
-  scopes: ['future'],
-  message: 'A change to the repeat applies from this event on. Earlier ones stay as they are.',
-};
+/** One occurrence cannot have a rule or a calendar of its own. */
+function getScopeOptions(changes) {
+  if (!('repeat' in changes || 'calendarId' in changes)) {
+    return {};
+  }
+  const subject = 'repeat' in changes ? 'repeat' : 'calendar';
+  return {
+    scopes: ['future'],
+    message: `A change of ${subject} applies from this event on. Earlier ones stay as they are.`,
+  };
+}
+
+/** Reads the store directly, because its change event arrives late. Resolves to null when gone. */
+function readCurrentDetails(calendarStore, event, timeZone) {
+  return calendarStore
+    .getEventDetails(event, { timeZone })
+    .catch((error) => (error.code === 'notFound' ? null : Promise.reject(error)));
+}
 
 /**
  * Returns `isSaving` and `saveDraft()`, which resolves to true when the editor can close. It
@@ -49,23 +63,40 @@ export default function useSaveDraft(base, editedEvent) {
     return true;
   }
 
-  /** Reads the store directly, because its change event arrives after a delay. */
-  async function readChanges(edits) {
-    const details = await calendar.getEventDetails(editedEvent, { timeZone });
-    return { details, changes: getEventChanges(createDraftBase(details, timeZone), edits) };
+  /** Nothing is being saved while the user answers the question of `answerPromise`. */
+  async function waitForAnswer(answerPromise) {
+    setIsSaving(false);
+    const answer = await answerPromise;
+    setIsSaving(true);
+    return answer;
+  }
+
+  async function offerSaveAsNew(edits) {
+    const shouldSave = await waitForAnswer(
+      showSheet(ConfirmSheet, {
+        title: `${quoteEventTitle(editedEvent)} is gone`,
+        message:
+          'It was deleted or moved in another app. You can save your version as a new event.',
+        actions: [{ label: 'Save as new', value: true }],
+        cancelLabel: 'Keep editing',
+      }),
+    );
+    const calendarId = edits.calendarId ?? fallbackCalendarId ?? base.source.calendarId;
+    return shouldSave === true && saveNewEvent({ ...edits, calendarId });
   }
 
   /** `scope` is absent at first. Once the user has chosen one, the event is read again. */
   async function saveChanges(edits, scope) {
-    const { details, changes } = await readChanges(edits);
+    const details = await readCurrentDetails(calendar, editedEvent, timeZone);
+    if (details === null) {
+      return offerSaveAsNew(edits);
+    }
+    const changes = getEventChanges(createDraftBase(details, timeZone), edits);
     if (Object.keys(changes).length === 0) {
       return true;
     }
     if (details.seriesId !== null && !scope) {
-      const chosenScope = await askForScope(
-        details,
-        'repeat' in changes ? NEW_RULE_SCOPE_OPTIONS : {},
-      );
+      const chosenScope = await waitForAnswer(askForScope(details, getScopeOptions(changes)));
       return chosenScope !== undefined && saveChanges(edits, chosenScope);
     }
     const event = await updateEvent(details, changes, { timeZone, scope, requestId });
@@ -73,21 +104,8 @@ export default function useSaveDraft(base, editedEvent) {
     return true;
   }
 
-  async function offerSaveAsNew(error, edits) {
-    if (error.code !== 'notFound') {
-      throw error;
-    }
-    const shouldSave = await showSheet(ConfirmSheet, {
-      title: `${quoteEventTitle(editedEvent)} is gone`,
-      message: 'It was deleted or moved in another app. You can save your version as a new event.',
-      actions: [{ label: 'Save as new', value: true }],
-      cancelLabel: 'Keep editing',
-    });
-    const calendarId = edits.calendarId ?? fallbackCalendarId ?? base.source.calendarId;
-    return shouldSave === true && saveNewEvent({ ...edits, calendarId });
-  }
-
   async function reportFailure(error) {
+    setIsSaving(false);
     await showWriteError(error, 'save', editedEvent);
     return false;
   }
@@ -99,11 +117,8 @@ export default function useSaveDraft(base, editedEvent) {
     }
     Keyboard.dismiss();
     setIsSaving(true);
-    const edits = getEdits();
-    const save = editedEvent
-      ? saveChanges(edits).catch((error) => offerSaveAsNew(error, edits))
-      : saveNewEvent(edits);
-    const isSaved = await save.catch(reportFailure);
+    const save = editedEvent ? saveChanges : saveNewEvent;
+    const isSaved = await save(getEdits()).catch(reportFailure);
     setIsSaving(false);
     return isSaved;
   });

@@ -13,16 +13,16 @@ function getLengthError(text, maxLength, fieldName) {
  * save. Each error is text for the user, or null.
  *
  * @returns {{ isValid: boolean,
- *   errors: { title: string | null, location: string | null, repeat: string | null } }}
+ *   errors: { title: string | null, location: string | null, date: string | null } }}
  */
 export default function validateDraft(draft, edits, { isNew }) {
   const untilDateKey = edits.repeat?.untilDateKey;
   const errors = {
     title: getLengthError(edits.title, MAX_TITLE_LENGTH, 'title'),
     location: getLengthError(edits.location, MAX_LOCATION_LENGTH, 'place'),
-    repeat:
+    date:
       untilDateKey && untilDateKey < draft.dateKey
-        ? 'The repeat ends before the event starts. Pick a later date.'
+        ? 'This date is after the repeat ends. Change it, or “Until” below.'
         : null,
   };
   const isTitleMissing = (isNew || 'title' in edits) && draft.title.trim() === '';
