@@ -14,7 +14,7 @@ const GESTURES = [
   {
     icon: MoveRight,
     label: 'Swipe an event right',
-    description: 'Shows how long it lasts and where it is.',
+    description: 'Shows its length and place.',
   },
   { icon: Lightbulb, label: 'Shake the phone', description: 'Pip comes up with something to do.' },
   {
@@ -34,7 +34,7 @@ export default function GesturesSection() {
       <SettingSwitchRow
         name="proximityOn"
         icon={Hand}
-        label="Cover to see the time"
+        label="Cover for the time"
         description={
           sensors.isScreenBlankedWhenNear
             ? 'Cup your hand over the top of the phone, then lift it.'
