@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { settleApp } from './renderApp';
+
+/** Presses the element with `role` and the accessible `name`, and waits for the result. */
+export default async function pressByRole(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settleApp();
+}
