@@ -15,7 +15,7 @@ export const queryKeys = {
   calendars: ['calendarData', 'calendars'],
   weeks: ['calendarData', 'weeks'],
   week: (query) => ['calendarData', 'weeks', query],
-  searchRange: (query) => ['calendarData', 'searchRange', query],
+  searchIndex: (query) => ['calendarData', 'searchIndex', query],
   eventDetails: (eventKey, timeZone) => ['calendarData', 'eventDetails', eventKey, timeZone],
 };
 
@@ -28,6 +28,14 @@ export async function invalidateCalendarData(queryClient) {
   // Invalidation alone keeps a first load that is in flight, whose result predates the change.
   await queryClient.cancelQueries({ queryKey: queryKeys.calendarData });
   await queryClient.invalidateQueries({ queryKey: queryKeys.calendarData });
+}
+
+/** Like `invalidateCalendarData`, but keeps the loads in flight, for when no change is known. */
+export function refreshCalendarData(queryClient) {
+  return queryClient.invalidateQueries(
+    { queryKey: queryKeys.calendarData },
+    { cancelRefetch: false },
+  );
 }
 
 function removeOldWeeks(queryCache) {
@@ -59,7 +67,11 @@ export function createQueryClient() {
 }
 
 /** Options of the query for `{ entriesByDate, failedCalendarIds }` of one week. */
-export function getWeekQueryOptions(calendarStore, { weekStartKey, calendarIds, timeZone }) {
+export function getWeekQueryOptions(
+  queryClient,
+  calendarStore,
+  { weekStartKey, calendarIds, timeZone },
+) {
   const query = {
     calendarIds,
     startDateKey: weekStartKey,
@@ -69,6 +81,11 @@ export function getWeekQueryOptions(calendarStore, { weekStartKey, calendarIds, 
   return {
     queryKey: queryKeys.week(query),
     enabled: calendarIds !== undefined,
+    // A calendar that appears or disappears changes the key. The week's old rows stay meanwhile.
+    placeholderData: () =>
+      queryClient
+        .getQueriesData({ queryKey: queryKeys.week({ startDateKey: weekStartKey, timeZone }) })
+        .findLast(([, data]) => data)?.[1],
     async queryFn() {
       const { events, failedCalendarIds } = await calendarStore.listEvents(query);
       return { entriesByDate: groupEventsByDay(events, query), failedCalendarIds };

@@ -1,7 +1,8 @@
 import { useDisplay } from '../context/DisplayProvider';
-import { addDays, addMonths, countDaysBetween } from '../util/time/dateKeys';
+import { addMonths, countDaysBetween } from '../util/time/dateKeys';
 import { getDayAccessibilityLabel } from '../util/timeline/dayText';
 import getMonthWeekKeys from '../util/timeline/getMonthWeekKeys';
+import { listDateKeys } from '../util/timeline/timelineDays';
 import { useCalendarsById } from './useCalendars';
 import useWeeks from './useWeeks';
 
@@ -32,6 +33,6 @@ export default function useMonthMarks(
   }
 
   const dayCount = countDaysBetween(monthStartKey, addMonths(monthStartKey, 1));
-  const dateKeys = Array.from({ length: dayCount }, (_, index) => addDays(monthStartKey, index));
+  const dateKeys = listDateKeys(monthStartKey, dayCount);
   return Object.fromEntries(dateKeys.map((dateKey) => [dateKey, createMark(dateKey)]));
 }

@@ -1,4 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
 
 import { useDisplay } from '../context/DisplayProvider';
 import { useServices } from '../context/ServicesProvider';
@@ -19,12 +19,13 @@ function combineWeeks(results) {
  * `entriesByDate` lacks the days of a week until that week has loaded.
  */
 export default function useWeeks(weekStartKeys) {
+  const queryClient = useQueryClient();
   const { calendar } = useServices();
   const { timeZone } = useDisplay();
   const calendarIds = useVisibleCalendars()?.map(({ id }) => id);
   return useQueries({
     queries: weekStartKeys.map((weekStartKey) =>
-      getWeekQueryOptions(calendar, { weekStartKey, calendarIds, timeZone }),
+      getWeekQueryOptions(queryClient, calendar, { weekStartKey, calendarIds, timeZone }),
     ),
     combine: combineWeeks,
   });

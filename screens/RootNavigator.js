@@ -1,5 +1,6 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import SheetHost from '../components/ui/SheetHost';
 import useSettingsWriteWarning from '../components/useSettingsWriteWarning';
@@ -13,6 +14,16 @@ import SearchScreen from './main/SearchScreen';
 import TimeZoneScreen from './main/TimeZoneScreen';
 import PermissionScreen from './setup/PermissionScreen';
 
+/**
+ * iOS gets its own presentation, with its swipe to dismiss. Elsewhere a transparent one keeps the
+ * screen below laid out, so that its FlashList keeps its measurements and its scroll position.
+ */
+function createOverlayOptions(iosPresentation, animation) {
+  return Platform.OS === 'ios'
+    ? { presentation: iosPresentation }
+    : { presentation: 'transparentModal', animation };
+}
+
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screenLayout: ({ children }) => <SheetHost>{children}</SheetHost>,
@@ -21,9 +32,15 @@ const RootStack = createNativeStackNavigator({
       if: useHasPermission,
       screens: {
         Tabs: MainTabs,
-        Editor: { screen: EditorScreen, options: { presentation: 'modal' } },
-        Search: SearchScreen,
-        TimeZone: TimeZoneScreen,
+        Editor: {
+          screen: EditorScreen,
+          options: createOverlayOptions('modal', 'slide_from_bottom'),
+        },
+        Search: { screen: SearchScreen, options: createOverlayOptions('card', 'fade') },
+        TimeZone: {
+          screen: TimeZoneScreen,
+          options: createOverlayOptions('card', 'slide_from_right'),
+        },
       },
     },
     Setup: {

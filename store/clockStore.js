@@ -16,6 +16,11 @@ export function useNowMs() {
   return useClockStore((state) => state.nowMs);
 }
 
+/** Reads the time of the last tick outside of rendering. */
+export function getNowMs() {
+  return useClockStore.getState().nowMs;
+}
+
 export function updateClock(deviceLocale) {
   useClockStore.setState({ nowMs: Date.now(), deviceLocale });
 }

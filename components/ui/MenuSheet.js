@@ -21,7 +21,7 @@ export default function MenuSheet({ title, message, options, selectedValue, onCl
       <SheetHeader title={title} message={message} />
       <View role={isRadioGroup ? 'radiogroup' : undefined} style={styles.options}>
         {options.map(({ value, heading, detail, ...rowProps }) => (
-          <View key={String(value)}>
+          <View key={`${rowProps.label}-${value}`}>
             {heading && <SectionHeading style={styles.heading}>{heading}</SectionHeading>}
             <DetailRow
               {...rowProps}

@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
+import { removeToastHeight, setToastHeight } from '../../store/toastStore';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -10,8 +12,14 @@ import Touchable from './Touchable';
 export default function Toast({ message, isError, actionLabel, onAction }) {
   const { colors } = useTheme();
   const Icon = isError ? CircleAlert : Check;
+  const toastId = useId();
+  useEffect(() => () => removeToastHeight(toastId), [toastId]);
+
   return (
-    <View style={styles.column}>
+    <View
+      onLayout={({ nativeEvent }) => setToastHeight(toastId, nativeEvent.layout.height)}
+      style={styles.column}
+    >
       <View testID="toast" style={[styles.toast, { backgroundColor: colors.onBackground }]}>
         <Icon size={18} color={colors.background} />
         <Text weight="semibold" color="background" style={styles.message}>

@@ -1,27 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-
 import TimeOverlayTrigger from '../../components/overlay/TimeOverlayTrigger';
-import useSuggestionSheet from '../../components/suggestion/useSuggestionSheet';
-import Button from '../../components/ui/Button';
+import TimelineBody from '../../components/timeline/TimelineBody';
+import TimelineHeader from '../../components/timeline/TimelineHeader';
 import Screen from '../../components/ui/Screen';
-import { useDisplay } from '../../context/DisplayProvider';
+import useTimelineLifecycle from '../../hooks/useTimelineLifecycle';
 
 export default function TimelineScreen() {
-  const navigation = useNavigation();
-  const { todayKey } = useDisplay();
-  const showSuggestion = useSuggestionSheet();
+  useTimelineLifecycle();
   return (
     <Screen>
       <TimeOverlayTrigger>
-        <View testID="timeline-header">
-          <Button label="Get an idea from Pip" onPress={showSuggestion} />
-          <Button
-            label="New event"
-            onPress={() => navigation.navigate('Editor', { dateKey: todayKey })}
-          />
-        </View>
+        <TimelineHeader />
       </TimeOverlayTrigger>
+      <TimelineBody />
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import { AppState, Dimensions } from 'react-native';
 
 import App from '../../App';
 import createFakeServices from '../../dev/createFakeServices';
-import { useTimelineStore } from '../../store/timelineStore';
+import { useRowExpansionStore } from '../../store/rowExpansionStore';
+import { resetTimeline } from '../../store/timelineStore';
 
 /** Monday 11 January 2027, 10:35 in Berlin. */
 const DEFAULT_NOW = '2027-01-11T09:35:00Z';
@@ -67,7 +68,8 @@ export default async function renderApp(scenario = {}, options = {}) {
   jest.useFakeTimers({ now: Date.parse(now) });
   mockAppState();
   Dimensions.set({ window: { ...DEFAULT_WINDOW, ...window } });
-  useTimelineStore.setState(useTimelineStore.getInitialState());
+  resetTimeline();
+  useRowExpansionStore.setState(useRowExpansionStore.getInitialState());
 
   const deviceLocale = { timeZone: 'Europe/Berlin', ...scenario.deviceLocale };
   const { services, controls } = createFakeServices({ ...scenario, deviceLocale }, storage);

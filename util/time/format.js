@@ -80,6 +80,16 @@ export function formatLongDate(dateKey, display, todayKey) {
   return formatDate(dateKey, template, display, todayKey);
 }
 
+/** "11 Jan 2027". */
+export function formatDateWithYear(dateKey, { isMonthFirst }) {
+  return formatDateKey(dateKey, isMonthFirst ? 'MMM D, YYYY' : 'D MMM YYYY');
+}
+
+/** "Mon". */
+export function getWeekdayName(dateKey) {
+  return formatDateKey(dateKey, 'ddd');
+}
+
 /** "January", with the year when it differs from that of the optional `todayKey`. */
 export function formatMonth(dateKey, todayKey) {
   return formatDateKey(dateKey, 'MMMM') + getYearSuffix(dateKey, todayKey, ' ');

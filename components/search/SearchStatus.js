@@ -1,0 +1,40 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeProvider';
+import { useDisplay } from '../../context/DisplayProvider';
+import { formatCount, formatDateWithYear } from '../../util/time/format';
+import Text from '../ui/Text';
+
+/** The number of results and the dates that the search has covered so far. */
+export default function SearchStatus({ resultCount, isLoading, firstDateKey, lastDateKey }) {
+  const { colors } = useTheme();
+  const display = useDisplay();
+  const range = `${formatDateWithYear(firstDateKey, display)} – ${formatDateWithYear(lastDateKey, display)}`;
+  return (
+    <View style={styles.status}>
+      <Text
+        testID="search-status"
+        variant="label"
+        color="onBackgroundMuted"
+        aria-live={isLoading ? 'off' : 'polite'}
+        style={styles.text}
+      >
+        {`${formatCount(resultCount, 'result')} · ${range}`}
+      </Text>
+      {isLoading && (
+        <ActivityIndicator size="small" color={colors.primary} aria-label="Searching" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 30,
+  },
+  text: { flex: 1 },
+});

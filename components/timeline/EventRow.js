@@ -1,0 +1,111 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useDisplay } from '../../context/DisplayProvider';
+import { useTimeline } from '../../context/TimelineContext';
+import useRowSwipe from '../../hooks/useRowSwipe';
+import { collapseRow, useRowPhase } from '../../store/rowExpansionStore';
+import { setDayDetail, useTimelineStore } from '../../store/timelineStore';
+import { getEventAccessibilityLabel } from '../../util/calendar/eventText';
+import { RADIUS } from '../../util/theme/tokens';
+import { getRowKey } from '../../util/timeline/timelineDays';
+import IconButton from '../ui/IconButton';
+import Touchable from '../ui/Touchable';
+import { LONG_PRESS_DELAY_MS, PRESS_DELAY_MS } from './DaySurface';
+import EventLine from './EventLine';
+import HiddenCountButton from './HiddenCountButton';
+import listRowActions from './listRowActions';
+import RowDetails from './RowDetails';
+import RowHighlight from './RowHighlight';
+
+/** @param {number} props.hiddenCount The other events of a day that shows only this one. */
+export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount }) {
+  const { event } = entry;
+  const display = useDisplay();
+  const { calendarsById, canAddEvents, isLargeText, runRowAction, showRowMenu, startNewEvent } =
+    useTimeline();
+  const rowKey = getRowKey(dateKey, event);
+  const phase = useRowPhase(rowKey);
+  const isHighlighted = useTimelineStore((state) => state.highlightedRowKey === rowKey);
+  const swipe = useRowSwipe(rowKey);
+  const calendar = calendarsById.get(event.calendarId);
+  const isExpanded = phase === 'expanded';
+  const inset = variant === 'row' && !isLargeText ? styles.narrowInset : styles.wideInset;
+
+  function handlePress() {
+    if (swipe.hasSwiped()) {
+      return;
+    }
+    if (isExpanded) {
+      collapseRow(rowKey);
+    } else if (hiddenCount > 0) {
+      setDayDetail(dateKey, 'list');
+    } else {
+      runRowAction('open', event, rowKey);
+    }
+  }
+
+  return (
+    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+      <View testID="event-row" collapsable={false} style={[styles.row, inset]}>
+        {isHighlighted && <RowHighlight rowKey={rowKey} offsetX={swipe.offsetX} />}
+        <View style={styles.line}>
+          <Touchable
+            aria-label={getEventAccessibilityLabel(event, calendar, display)}
+            accessibilityActions={listRowActions(event, { isExpanded, canAddEvents })}
+            onAccessibilityAction={({ nativeEvent }) =>
+              runRowAction(nativeEvent.actionName, event, rowKey)
+            }
+            unstable_pressDelay={PRESS_DELAY_MS}
+            delayLongPress={LONG_PRESS_DELAY_MS}
+            onPress={handlePress}
+            onLongPress={() => startNewEvent(dateKey)}
+            style={styles.button}
+          >
+            <Animated.View style={swipe.lineStyle}>
+              <EventLine
+                entry={entry}
+                color={calendar?.color}
+                variant={variant}
+                isMuted={isMuted}
+              />
+            </Animated.View>
+          </Touchable>
+          {hiddenCount > 0 ? (
+            <HiddenCountButton count={hiddenCount} onPress={() => setDayDetail(dateKey, 'list')} />
+          ) : (
+            <IconButton
+              label="Actions"
+              icon={EllipsisVertical}
+              size={18}
+              color="onBackgroundMuted"
+              onPress={() => swipe.hasSwiped() || showRowMenu(event, rowKey)}
+              style={styles.menuButton}
+            />
+          )}
+        </View>
+        {phase !== 'closed' && (
+          <RowDetails
+            key={rowKey}
+            rowKey={rowKey}
+            event={event}
+            phase={phase}
+            variant={variant}
+            progress={swipe.progress}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: 6 },
+  wideInset: { marginLeft: 8 },
+  narrowInset: { marginLeft: 0 },
+  line: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
+  button: { flex: 1, borderRadius: RADIUS.control },
+  menuButton: { marginRight: -6, marginLeft: -4 },
+});
