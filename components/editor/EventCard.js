@@ -42,6 +42,7 @@ export default function EventCard({ details, notice }) {
     <>
       <EditorHeader title="Event" closeLabel="Close" onClose={closeEditor} />
       <ScrollView
+        testID="event-card"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + BOTTOM_PADDING }]}
       >
         {notice}
