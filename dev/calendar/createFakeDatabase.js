@@ -1,4 +1,5 @@
 import { createRelativeAlarm } from '../../services/calendar/alarms';
+import { assertValidScope } from '../../services/calendar/changes';
 import { getEventKey, isInRange, toSpan, toTiming } from '../../services/calendar/timing';
 import CalendarError from '../../util/calendar/CalendarError';
 import createRefusal from '../../util/recurrence/createRefusal';
@@ -62,8 +63,11 @@ export default function createFakeDatabase(calendars) {
   function findOccurrence(event) {
     const record = index.getRecord(event.id);
     const { startMs } = toSpan(event.timing);
+    const candidates = record?.rule ? listOccurrences(record, startMs, startMs) : [];
+    // An occurrence that was edited since it was listed is found by its original start.
     const occurrence = record?.rule
-      ? listOccurrences(record, startMs, startMs).find((item) => toEvent(item).key === event.key)
+      ? (candidates.find((item) => toEvent(item).key === event.key) ??
+        candidates.find((item) => item.originalStartMs === startMs))
       : record;
     if (!occurrence) {
       throw new CalendarError('notFound', `event "${event.key}" does not exist`);
@@ -83,12 +87,10 @@ export default function createFakeDatabase(calendars) {
     }
   }
 
-  function findWritableOccurrence(event, scope) {
+  function findWritableOccurrence(event, scope, changes) {
     const match = findOccurrence(event);
     assertWritable(match.record);
-    if (match.record.rule && !scope) {
-      throw new CalendarError('failed', `scope is required for series "${event.id}"`);
-    }
+    assertValidScope(toEvent(match.occurrence), scope, changes);
     return match;
   }
 
@@ -135,14 +137,11 @@ export default function createFakeDatabase(calendars) {
   }
 
   function updateEvent(event, changes, { timeZone, scope }) {
-    const { record, occurrence } = findWritableOccurrence(event, scope);
+    const { record, occurrence } = findWritableOccurrence(event, scope, changes);
     if (!record.rule) {
       return saveRecord(changeRecord(record, changes, timeZone));
     }
     if (scope === 'this') {
-      if (changes.calendarId) {
-        throw createRefusal('seriesCalendar', 'changes.calendarId needs scope "future"');
-      }
       const changedRecord = changeOccurrence(record, occurrence, changes, timeZone);
       return saveRecord(changedRecord, occurrence.originalStartMs);
     }

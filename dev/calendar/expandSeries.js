@@ -32,20 +32,21 @@ export default function expandSeries(series, fromMs, toMs) {
   if (!recur.freq) {
     throw new RangeError(`rule "${series.rule}" has no FREQ`);
   }
-  const wallClockMs =
-    toWallClockMs(series.startMs, timeZone) + getSkippableMs(recur, firstMs - series.startMs);
+  const skippedMs = getSkippableMs(recur, firstMs - series.startMs);
+  const wallClockMs = toWallClockMs(series.startMs, timeZone) + skippedMs;
   const floatingStart = new Date(wallClockMs).toISOString().slice(0, -'.000Z'.length);
   const iterator = recur.iterator(ICAL.Time.fromDateTimeString(floatingStart));
-  const starts = [];
+  // The start is an occurrence even when the rule does not select it.
+  const starts = [series.startMs];
   for (let time = iterator.next(); time; time = iterator.next()) {
     const { year, month, day, hour, minute, second } = time;
     const startMs = fromWallClockMs(Date.UTC(year, month - 1, day, hour, minute, second), timeZone);
-    if (startMs > lastMs) {
+    if (startMs > lastMs || starts.length === recur.count) {
       break;
     }
-    if (startMs >= firstMs) {
+    if (startMs > series.startMs) {
       starts.push(startMs);
     }
   }
-  return starts;
+  return starts.filter((startMs) => startMs >= firstMs);
 }

@@ -10,11 +10,16 @@
  * @typedef {FakeRecord & { originalStartMs: number, isEdited?: boolean }} FakeOccurrence
  */
 import { applyAlarmChange, createRelativeAlarm } from '../../services/calendar/alarms';
-import { replaceTiming } from '../../services/calendar/timing';
-import moveSeries from '../../util/recurrence/moveSeries';
+import { pickTextChanges } from '../../services/calendar/changes';
+import { getChangedSpan, replaceTiming } from '../../services/calendar/timing';
 import { createRule } from '../../util/recurrence/repeat';
 import { truncateRule } from '../../util/recurrence/ruleText';
-import { followMove, getSeriesFrom, mapStarts } from '../../util/recurrence/splitSeries';
+import {
+  changeSeries,
+  getSeriesFrom,
+  keepsFrequency,
+  mapStarts,
+} from '../../util/recurrence/splitSeries';
 import expandSeries from './expandSeries';
 
 export function getSeries({ span, rule }) {
@@ -47,13 +52,13 @@ export function listOccurrences(record, fromMs, toMs) {
 
 /** Returns the fields that an occurrence can override, with `changes` applied. */
 function getChangedFields({ title, location, notes, span, alarms }, changes, timeZone) {
-  const { timing, alarm, repeat: _repeat, calendarId: _calendarId, ...textChanges } = changes;
+  const { alarm } = changes;
   return {
     title,
     location,
     notes,
-    ...textChanges,
-    span: timing ? replaceTiming(span, timing, timeZone) : span,
+    ...pickTextChanges(changes),
+    span: getChangedSpan(span, changes, timeZone),
     alarms: alarm
       ? applyAlarmChange(alarms, alarm, (item) => item.offsetMinutes, createRelativeAlarm)
       : alarms,
@@ -101,21 +106,20 @@ export function getRecordBefore(record, { originalStartMs }) {
 
 /** Returns the part of `record` from `occurrence` on, with `changes` applied. */
 export function changeRecordFrom(record, occurrence, changes, timeZone) {
-  if (changes.repeat !== undefined) {
+  const { timing, repeat, ...otherChanges } = changes;
+  if (!keepsFrequency(getSeries(record), repeat)) {
     return changeRecord(occurrence, changes, timeZone);
   }
-  const { timing, ...otherChanges } = changes;
   const series = getSeriesFrom(getSeries(record), occurrence.originalStartMs);
-  const { span: targetSpan } = getChangedFields(occurrence, changes, timeZone);
-  const movedSeries = timing
-    ? moveSeries(series, followMove(series, occurrence.span, targetSpan))
-    : series;
+  const toSpan = timing && replaceTiming(series, timing, timeZone);
+  const movedSeries = changeSeries(series, { fromSpan: occurrence.span, toSpan, repeat }, timeZone);
   const originalStarts = record.exceptions.map((item) => item.originalStartMs);
   const movedStarts = mapStarts(series, movedSeries, originalStarts);
   const exceptions = record.exceptions
-    .filter(({ originalStartMs }) => movedStarts.has(originalStartMs))
+    .filter(({ originalStartMs }) => Number.isFinite(movedStarts.get(originalStartMs)))
     .map(({ originalStartMs, fields }) => {
-      const ownChanges = originalStartMs === occurrence.originalStartMs ? changes : otherChanges;
+      const ownChanges =
+        originalStartMs === occurrence.originalStartMs ? { ...otherChanges, timing } : otherChanges;
       return {
         originalStartMs: movedStarts.get(originalStartMs),
         fields: fields && getChangedFields(fields, ownChanges, timeZone),

@@ -3,6 +3,11 @@ import { fromEpochDay, toEpochDay } from '../../util/time/dateKeys';
 import { MS_PER_DAY } from '../../util/time/units';
 import { toInstantMs } from '../../util/time/zones';
 
+const UTC_ZONES = ['UTC', 'Etc/UTC', 'GMT', 'Etc/GMT'];
+
+/** How far a query reaches past its range, to cover all-day conventions and zone offsets. */
+export const QUERY_PADDING_MS = 2 * MS_PER_DAY;
+
 /** @param {string} timeZone The zone of a timed span; an all-day span is in UTC. */
 export function toSpan(timing, timeZone) {
   if (!timing.isAllDay) {
@@ -19,6 +24,16 @@ export function toSpan(timing, timeZone) {
 /** Returns the span for a new `timing` of an event at `span`. A timed event keeps its zone. */
 export function replaceTiming(span, timing, displayTimeZone) {
   return toSpan(timing, span.isAllDay ? displayTimeZone : span.timeZone);
+}
+
+/**
+ * Returns the span of an event after `changes`. A timed event that starts to repeat keeps its zone
+ * unless that is UTC, in which its wall-clock time would shift with daylight saving.
+ */
+export function getChangedSpan(span, { timing, repeat }, displayTimeZone) {
+  const changedSpan = timing ? replaceTiming(span, timing, displayTimeZone) : span;
+  const needsZone = repeat && !changedSpan.isAllDay && UTC_ZONES.includes(changedSpan.timeZone);
+  return needsZone ? { ...changedSpan, timeZone: displayTimeZone } : changedSpan;
 }
 
 /** An end that is missing or before the start gives a zero-length event, or one whole day. */

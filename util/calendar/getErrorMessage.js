@@ -14,7 +14,8 @@ const REFUSAL_MESSAGES = {
   notOrganizer: 'Only the organiser can change the repeats that follow.',
   complexRule: 'This event repeats in a way that Daylark can’t change safely.',
   dayMove: 'This event repeats on set days, so Daylark can’t move them all to another day.',
-  seriesCalendar: 'One repeat can’t move to another calendar on its own.',
+  seriesCalendar: 'Part of a repeating event can’t move to another calendar.',
+  allDaySwitch: 'This repeat can’t be switched to or from all-day on its own.',
   locationAlarm: 'This event has a location alarm, which changing its alarms would remove.',
 };
 

@@ -61,7 +61,7 @@
  * @typedef {'this' | 'future'} Scope Required for an occurrence of a series.
  *
  * @typedef {'notSynced' | 'laterEdits' | 'editedOccurrence' | 'notOrganizer' | 'complexRule'
- *   | 'dayMove' | 'seriesCalendar' | 'locationAlarm'} RefusalReason
+ *   | 'dayMove' | 'seriesCalendar' | 'allDaySwitch' | 'locationAlarm'} RefusalReason
  *   The `reason` of a `refused` error; docs/platform-behaviour.md says when each occurs.
  *
  * @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus
@@ -75,7 +75,7 @@
  *   timeZone: string }) => Promise<{ events: CalendarEvent[], failedCalendarIds: string[] }>
  *   } listEvents
  *   Occurrences that overlap the dates in `timeZone`, in any order, without cancelled, declined
- *   or malformed ones. Rejects only when every calendar fails.
+ *   or malformed ones. Rejects only when every calendar fails. iOS lists at most four years.
  * @property {(event: CalendarEvent, options: { timeZone: string }) => Promise<EventDetails>
  *   } getEventDetails
  *   Reads the current state. A single event is found even after another app moved it.

@@ -1,9 +1,12 @@
-import createRefusal from './createRefusal';
 import { MS_PER_DAY } from '../time/units';
 import { toWallClockMs } from '../time/zones';
+import createRefusal from './createRefusal';
+import expandRule from './expandRule';
 import { getImpliedParts, getLastWallClockStartMs, isAnchoredToStart } from './repeat';
 import { formatDateTime, formatRule, getEndOfDayMs, parseRule } from './ruleText';
 
+/** Their periods differ in length, so a move by days does not move the last date as far. */
+const UNEVEN_FREQUENCIES = ['MONTHLY', 'YEARLY'];
 const TIME_OF_DAY_PATTERN = /HOURLY|MINUTELY|SECONDLY|BYHOUR|BYMINUTE|BYSECOND/i;
 
 /** Returns the wall-clock days from the start of `fromSpan` to the start of `toSpan`. */
@@ -12,6 +15,17 @@ export function countDaysMoved(fromSpan, toSpan) {
     Math.floor(toWallClockMs(startMs, timeZone) / MS_PER_DAY),
   );
   return toDay - fromDay;
+}
+
+/** Returns the wall-clock start at which `movedSeries` has as many occurrences as `series`. */
+function getMovedLastStartMs(series, movedSeries) {
+  const dayCount = countDaysMoved(series, movedSeries);
+  if (dayCount === 0 || !UNEVEN_FREQUENCIES.includes(parseRule(series.rule).FREQ)) {
+    return getLastWallClockStartMs(series) + dayCount * MS_PER_DAY;
+  }
+  const occurrenceCount = expandRule(series, -Infinity, () => true).length;
+  const occurrences = expandRule(movedSeries, -Infinity, ({ index }) => index < occurrenceCount);
+  return toWallClockMs((occurrences.at(-1) ?? movedSeries).startMs, movedSeries.timeZone);
 }
 
 /**
@@ -35,9 +49,9 @@ export default function moveSeries(series, span) {
       parts[name] &&= value;
     }
   }
-  const lastStartMs = getLastWallClockStartMs(series);
-  if (lastStartMs !== null) {
-    const untilMs = getEndOfDayMs(lastStartMs + dayCount * MS_PER_DAY, span.timeZone);
+  if (getLastWallClockStartMs(series) !== null) {
+    const endlessSeries = { ...span, rule: formatRule({ ...parts, UNTIL: null }) };
+    const untilMs = getEndOfDayMs(getMovedLastStartMs(series, endlessSeries), span.timeZone);
     parts.UNTIL = formatDateTime(untilMs, span.isAllDay);
   }
   return { ...span, rule: formatRule(parts) };

@@ -6,6 +6,9 @@ import { formatDateTime, formatRule, getEndOfDayMs, getUntilMs, parseRule } from
 
 export const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
+/** The `Repeat` of a series whose rule cannot be read. */
+export const CUSTOM_REPEAT = { frequency: 'custom', untilDateKey: null, occurrenceCount: null };
+
 const RULE_PARTS_BY_FREQUENCY = {
   daily: { FREQ: 'DAILY' },
   weekly: { FREQ: 'WEEKLY' },
@@ -53,7 +56,7 @@ export function getLastWallClockStartMs(series) {
   return firstMs + dayCount * MS_PER_DAY;
 }
 
-function getFrequency(series) {
+export function getFrequency(series) {
   const { FREQ, INTERVAL = '1' } = parseRule(series.rule);
   const match = Object.entries(RULE_PARTS_BY_FREQUENCY).find(
     ([, parts]) => parts.FREQ === FREQ && (parts.INTERVAL ?? '1') === INTERVAL,
