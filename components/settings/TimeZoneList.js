@@ -11,6 +11,9 @@ import TimeZoneListItem from './TimeZoneListItem';
 /** FlashList would otherwise keep a row in view when the results change. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
+/** Short, because each new row constructs an `Intl.DateTimeFormat` for its offset. */
+const DRAW_DISTANCE = 120;
+
 /** The zones that match `query`. `onSelect` receives the value for the `timeZone` setting. */
 export default function TimeZoneList({ query, chosenTimeZone, onSelect }) {
   const { bottom } = useSafeAreaInsets();
@@ -33,6 +36,7 @@ export default function TimeZoneList({ query, chosenTimeZone, onSelect }) {
     <FlashList
       ref={listRef}
       data={zones}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(zone) => zone.name}
       renderItem={({ item, index }) => (
         <TimeZoneListItem
