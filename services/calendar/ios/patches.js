@@ -83,6 +83,14 @@ function hasNewUntilType(series, span) {
   return series.isAllDay !== span.isAllDay && series.rule.includes('UNTIL');
 }
 
+/** An event that becomes all-day loses its zone, so that EventKit reads its dates on the device. */
+function getZoneFields(span, { isAllDay, timeZone }) {
+  if (isAllDay !== span.isAllDay) {
+    return { allDay: isAllDay, timeZone: isAllDay ? null : timeZone };
+  }
+  return timeZone === span.timeZone ? {} : { timeZone };
+}
+
 /** Returns only the fields that `changes` concerns. Throws `refused` for an unsafe change. */
 export function getUpdateFields(occurrence, changes, isFuture, zones) {
   const { nativeEvent, span } = occurrence;
@@ -91,13 +99,11 @@ export function getUpdateFields(occurrence, changes, isFuture, zones) {
     assertFutureIsSafe(occurrence, changes);
   }
   const changedSpan = getChangedSpan(span, isFuture ? { timing } : changes, zones.timeZone);
-  const hasNewZone = span.isAllDay || changedSpan.timeZone !== span.timeZone;
   return {
     ...pickTextChanges(changes),
     ...(calendarId && { calendarId }),
     ...(timing && getDateFields(timing, zones.deviceTimeZone)),
-    ...(changedSpan.isAllDay !== span.isAllDay && { allDay: changedSpan.isAllDay }),
-    ...(!changedSpan.isAllDay && hasNewZone && { timeZone: changedSpan.timeZone }),
+    ...getZoneFields(span, changedSpan),
     ...(alarm && { alarms: getChangedAlarms(nativeEvent.alarms ?? [], alarm) }),
     ...(isFuture
       ? getFutureRuleField(occurrence, changedSpan, changes, zones)

@@ -55,6 +55,19 @@ describe('written fields', () => {
     expect(controls.getStoredFields('10')).toMatchObject(EXTRA_FIELDS);
   });
 
+  test('clears the zone of an event that becomes all-day', async () => {
+    const { controls, updateEvent } = createIos([createSingle({ timeZone: 'America/New_York' })]);
+    await updateEvent('03-11', { timing: createAllDayTiming('03-11', '03-12') });
+    expect(listPatches(controls)).toEqual([
+      {
+        startDate: '2027-03-10T23:00:00.000Z',
+        endDate: '2027-03-11T22:59:59.000Z',
+        allDay: true,
+        timeZone: null,
+      },
+    ]);
+  });
+
   test('restores the URL, availability, zone and alarms', async () => {
     const { store, controls, deleteEvent } = createIos([createSingle({ iosFields: EXTRA_FIELDS })]);
     const { id } = await store.restoreEvent(await deleteEvent('03-11'));
