@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
@@ -6,12 +7,31 @@ import { withAlpha } from '../../util/theme/tokens';
 const HAS_RIPPLE = Platform.OS === 'android';
 
 /** A Pressable with the platform's pressed state. The ripple is clipped to the border radius. */
-export default function Touchable({ style, ...props }) {
+export default function Touchable({ style, onLongPress, ...props }) {
   const { colors } = useTheme();
+  const hasLongPressed = useRef(false);
+
+  // The release that ends a long press must not become a click on whatever the press opened.
+  const longPressProps = onLongPress && {
+    onTouchStart() {
+      hasLongPressed.current = false;
+    },
+    onLongPress(event) {
+      hasLongPressed.current = true;
+      onLongPress(event);
+    },
+    onTouchEnd(event) {
+      if (hasLongPressed.current && event.cancelable) {
+        event.preventDefault();
+      }
+    },
+  };
+
   return (
     <Pressable
       role="button"
       android_ripple={{ color: withAlpha(colors.onBackground, 0.14), foreground: true }}
+      {...longPressProps}
       {...props}
       style={({ pressed }) => [HAS_RIPPLE ? styles.clipped : pressed && styles.pressed, style]}
     />
