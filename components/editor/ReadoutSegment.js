@@ -1,50 +1,17 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { useTheme } from '../../context/ThemeProvider';
-import { FONTS, MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
+import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import RollingDigits, { READOUT_TEXT_PROPS, READOUT_TEXT_STYLE } from './RollingDigits';
 
-export const READOUT_TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
-export const READOUT_TEXT_STYLE = {
-  fontFamily: FONTS.bold,
-  fontSize: 42,
-  lineHeight: 50,
-  letterSpacing: -1,
-  fontVariant: ['tabular-nums'],
-};
-
-const ROLL = { duration: 260, easing: Easing.out(Easing.cubic) };
-const FADE = { duration: 180, reduceMotion: ReduceMotion.Never };
-
-/**
- * The hour or the minute of the start, as a button that shows that unit on the dial.
- *
- * A rolling digit ignores a change of style, so the two colours are two layers that cross-fade,
- * and each is keyed by its colour.
- */
+/** The hour or the minute of the start, as a button that shows that unit on the dial. */
 export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
   const { colors } = useTheme();
-  const idleStyle = useAnimatedStyle(() => ({ opacity: withTiming(isSelected ? 0 : 1, FADE) }));
-  const selectedStyle = useAnimatedStyle(() => ({ opacity: withTiming(isSelected ? 1 : 0, FADE) }));
-
-  const renderDigits = (color) => (
-    <AnimatedRollingNumber
-      key={color}
-      value={Number(digits)}
-      formattedText={digits}
-      spinningAnimationConfig={ROLL}
-      textProps={READOUT_TEXT_PROPS}
-      textStyle={[READOUT_TEXT_STYLE, { color }]}
-    />
-  );
-
+  // A rolling digit is ten text views, so the digits roll in after the editor's first frame.
+  const isPastFirstFrame = useDeferredValue(true, false);
   return (
     <Touchable
       aria-label={`${label} ${digits}`}
@@ -52,17 +19,20 @@ export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
       onPress={onPress}
       style={styles.segment}
     >
-      <Animated.View aria-hidden style={[styles.layer, idleStyle]}>
-        {renderDigits(colors.onBackground)}
-      </Animated.View>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, selectedStyle]}>
-        {renderDigits(colors.primary)}
-      </Animated.View>
+      <Text aria-hidden {...READOUT_TEXT_PROPS} style={[READOUT_TEXT_STYLE, styles.spacer]}>
+        {digits}
+      </Text>
+      {isPastFirstFrame && (
+        <>
+          <RollingDigits digits={digits} color={colors.onBackground} isVisible={!isSelected} />
+          <RollingDigits digits={digits} color={colors.primary} isVisible={isSelected} />
+        </>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   segment: { minWidth: MIN_TOUCH_SIZE, borderRadius: RADIUS.tile },
-  layer: { alignItems: 'flex-end' },
+  spacer: { paddingLeft: 2, opacity: 0 },
 });

@@ -6,7 +6,8 @@ import { countDaysBetween } from '../../util/time/dateKeys';
 import { formatTime, getTimeParts } from '../../util/time/format';
 import { getDateKey } from '../../util/time/zones';
 import Text from '../ui/Text';
-import ReadoutSegment, { READOUT_TEXT_PROPS, READOUT_TEXT_STYLE } from './ReadoutSegment';
+import ReadoutSegment from './ReadoutSegment';
+import { READOUT_TEXT_PROPS, READOUT_TEXT_STYLE } from './RollingDigits';
 
 function formatDayDifference(dayCount) {
   return dayCount === 1 ? 'next day' : `${dayCount} days later`;
