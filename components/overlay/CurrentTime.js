@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDisplay } from '../../context/DisplayProvider';
+import useTimeZoneLabel from '../../hooks/useTimeZoneLabel';
 import { useNowMs } from '../../store/clockStore';
-import { formatLongDate, formatTime, formatZoneCity } from '../../util/time/format';
-import { getOffsetMinutes } from '../../util/time/zones';
+import { formatLongDate, formatTime } from '../../util/time/format';
 import Text from '../ui/Text';
 
 const MAX_FONT_SIZE = 116;
@@ -19,13 +19,11 @@ const WIDTH_WITH_PERIOD_EM = 3.4;
 export default function CurrentTime() {
   const display = useDisplay();
   const nowMs = useNowMs();
+  const zoneText = useTimeZoneLabel();
   const { width } = useWindowDimensions();
 
   const timeText = formatTime(nowMs, display);
   const dateText = formatLongDate(display.todayKey, display);
-  const isDeviceOffset =
-    getOffsetMinutes(nowMs, display.timeZone) === getOffsetMinutes(nowMs, display.deviceTimeZone);
-  const zoneText = isDeviceOffset ? null : `${formatZoneCity(display.timeZone)} time`;
   const announcement = [timeText, dateText, zoneText].filter(Boolean).join(', ');
 
   useEffect(() => {

@@ -41,7 +41,6 @@ export default function TimeOverlayTrigger({ children }) {
   useEffect(() => hideTimeOverlay, [isScreenActive]);
 
   const longPress = Gesture.LongPress()
-    .withTestId('time-overlay-long-press')
     .numberOfPointers(2)
     .minDuration(ACTIVATION_DELAY_MS)
     .maxDistance(MAX_FINGER_DRIFT)

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { showTimeOverlay } from '../../store/timeOverlayStore';
@@ -84,6 +84,17 @@ describe('where the screen is blank under the hand, as on iOS', () => {
     await setProximity(false);
     expect(queryOverlay()).toBeNull();
   });
+});
+
+test('the accessibility action of the header shows it for 3 s', async () => {
+  await renderApp();
+  fireEvent(screen.getByTestId('month-button'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'showTime' },
+  });
+  await advanceTime(2999);
+  expect(queryOverlay()).toBeOnTheScreen();
+  await advanceTime(1);
+  expect(queryOverlay()).toBeNull();
 });
 
 test('disappears when the app goes to the background', async () => {

@@ -1,3 +1,4 @@
+import normalizeForSearch from '../text/normalizeForSearch';
 import { formatZoneCity } from '../time/format';
 import { MINUTES_PER_HOUR } from '../time/units';
 import { getOffsetMinutes } from '../time/zones';
@@ -9,17 +10,9 @@ const OFFSET_PATTERN = /^(?:utc|gmt)?([+-]?)(\d{1,2}?)(?::(\d{0,2})|(\d\d))?$/;
 /** The largest difference between a zone's current offset and its standard offset. */
 const MAX_DAYLIGHT_SAVING_HOURS = 2;
 
-/** Letters in the zone data that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS = { ð: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o' };
-
-/** Returns lower-case words without accents, each preceded by one space. */
+/** Returns normalized words, each preceded by one space. */
 function normalizeWords(text) {
-  const words = text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’]/g, '')
-    .replace(/[ðħıłø]/g, (letter) => BASE_LETTERS[letter])
-    .replace(/[\s_/,.+−-]+/g, ' ');
+  const words = normalizeForSearch(text).replace(/[\s_/,.+−-]+/g, ' ');
   return ` ${words.trim()}`;
 }
 
