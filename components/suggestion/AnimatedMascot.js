@@ -53,7 +53,7 @@ export default function AnimatedMascot({ size, hopKey }) {
   });
 
   return (
-    <Animated.View style={[styles.mascot, hopStyle]}>
+    <Animated.View testID="animated-mascot" style={[styles.mascot, hopStyle]}>
       <Mascot size={size} areEyesClosed={areEyesClosed} />
     </Animated.View>
   );

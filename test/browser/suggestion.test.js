@@ -18,3 +18,31 @@ test('a shake shows a suggestion, and "Add this" opens the prefilled editor', as
     .poll(() => listStoredEvents(page))
     .toMatchObject([{ title, startDate: '2027-01-11T10:00:00.000Z' }]);
 });
+
+for (const [reducedMotion, shouldHop] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`the mascot ${shouldHop ? 'hops' : 'stands still'} with motion set to ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openApp(page, { calendars: [HOME] });
+    await callControl(page, 'emitShake');
+    const mascot = page.getByTestId('animated-mascot');
+    await getButton(page, 'Another').tap({ trial: true });
+
+    const transforms = await mascot.evaluateHandle((element) => {
+      const values = new Set();
+      new MutationObserver(() => values.add(element.style.transform)).observe(element, {
+        attributes: true,
+      });
+      return values;
+    });
+    await getButton(page, 'Another').tap();
+    await getButton(page, 'Close').tap();
+    await expect(mascot).toBeHidden();
+
+    expect(await transforms.evaluate((values) => values.size > 1)).toBe(shouldHop);
+  });
+}
