@@ -11,6 +11,7 @@ import DaySurface from './DaySurface';
 import LoadingBar from './LoadingBar';
 
 const DATE_WIDTH = 62;
+const DAY_NUMBER_WIDTH = 23;
 const DATE_INSET = 18;
 
 /** Any day but Today and Tomorrow: its date beside its events, or above them at large text sizes. */
@@ -45,12 +46,12 @@ export default function DayRow({ dateKey, entries, defaultDetail }) {
           weight="bold"
           color={isEmpty ? 'onBackgroundMuted' : 'onBackground'}
           isTabular
+          style={{ minWidth: DAY_NUMBER_WIDTH * fontScale }}
         >
           {Number(dateKey.slice(-2))}
-          <Text
-            variant="label"
-            color="onBackgroundMuted"
-          >{`\u2002${getWeekdayName(dateKey)}`}</Text>
+        </Text>
+        <Text variant="label" color="onBackgroundMuted">
+          {getWeekdayName(dateKey)}
         </Text>
       </DayHeading>
       <View style={!isLargeText && styles.events}>
@@ -70,7 +71,13 @@ export default function DayRow({ dateKey, entries, defaultDetail }) {
 const styles = StyleSheet.create({
   day: { paddingVertical: 2, borderBottomWidth: 1 },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
-  heading: { minHeight: 44, justifyContent: 'center', paddingLeft: DATE_INSET },
+  heading: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: DATE_INSET,
+  },
   events: { flex: 1 },
   placeholder: { height: 44, justifyContent: 'center', paddingLeft: 10 },
 });

@@ -62,9 +62,16 @@ function mockAppState() {
  * @param {object} [scenario] As `devScenario`.
  * @param {object} [options.window] Overrides such as `{ width: 320, fontScale: 2 }`.
  * @param {(services: object) => void} [options.configureServices] Runs before the first render.
+ * @param {(controls: object) => void} [options.configureControls] Runs before the first render.
  */
 export default async function renderApp(scenario = {}, options = {}) {
-  const { now = DEFAULT_NOW, window, storage = createMemoryStorage(), configureServices } = options;
+  const {
+    now = DEFAULT_NOW,
+    window,
+    storage = createMemoryStorage(),
+    configureServices,
+    configureControls,
+  } = options;
   jest.useFakeTimers({ now: Date.parse(now) });
   mockAppState();
   Dimensions.set({ window: { ...DEFAULT_WINDOW, ...window } });
@@ -74,6 +81,7 @@ export default async function renderApp(scenario = {}, options = {}) {
   const deviceLocale = { timeZone: 'Europe/Berlin', ...scenario.deviceLocale };
   const { services, controls } = createFakeServices({ ...scenario, deviceLocale }, storage);
   configureServices?.(services);
+  configureControls?.(controls);
   render(<App services={services} />);
   await settleApp();
   return { services, controls };
