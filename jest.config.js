@@ -12,6 +12,7 @@ const ESM_PACKAGES = [
 const unitProject = {
   displayName: 'unit',
   testMatch: ['<rootDir>/test/unit/**/*.test.js'],
+  transformIgnorePatterns: ['/node_modules/(?!temporal-)'],
 };
 
 function createComponentProject(platform) {

@@ -1,21 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import renderApp, { advanceTime, setAppState, settleApp } from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
+import pressByRole from '../support/pressByRole';
+import renderApp, { advanceTime, setAppState } from '../support/renderApp';
 
 test('opens the Timeline once access is granted', async () => {
   await renderApp({ permission: 'undetermined', permissionResponse: 'granted' });
-  await pressButton('Allow calendar access');
+  await pressByRole('button', 'Allow calendar access');
   expect(screen.getByTestId('timeline-header')).toBeOnTheScreen();
 });
 
 test('opens the system settings after a denial', async () => {
   const { controls } = await renderApp({ permission: 'denied' });
-  await pressButton('Open Settings');
+  await pressByRole('button', 'Open Settings');
   expect(controls.getSystemLog().at(-1).type).toBe('openSettings');
 });
 

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import renderApp, { advanceTime, settleApp } from '../../support/renderApp';
+import pressByRole from '../../support/pressByRole';
+import renderApp, { advanceTime } from '../../support/renderApp';
 import { createTimedEvent, HOLIDAYS, HOME, WORK } from '../../support/scenarioEvents';
 
 const EMPTY_MESSAGE = 'Nothing planned — hold a day to add one.';
 
 const dinner = createTimedEvent('Dinner', '2027-01-11T19:30+01:00');
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
 
 test('does not call a day free while it loads', async () => {
   await renderApp({}, { configureControls: (controls) => controls.setDelay(5000) });
@@ -24,7 +20,7 @@ test('recovers from a failed load with "Try again"', async () => {
     { configureControls: (fake) => fake.setFailingCalendarIds([HOME.id]) },
   );
   controls.setFailingCalendarIds([]);
-  await pressButton('Try again');
+  await pressByRole('button', 'Try again');
   expect(screen.getByText('Dinner')).toBeOnTheScreen();
 });
 
@@ -90,7 +86,7 @@ test('lists 20 of 300 events on one day until "Show all"', async () => {
   const events = Array.from({ length: 300 }, (_, index) => ({ ...dinner, id: `dinner-${index}` }));
   await renderApp({ events });
   expect(screen.getAllByTestId('event-row')).toHaveLength(20);
-  await pressButton('Show all');
+  await pressByRole('button', 'Show all');
   expect(screen.getAllByTestId('event-row')).toHaveLength(300);
 });
 

@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
 import { getEventChanges, getNewEvent, hasUnsavedChanges } from '../../../util/draft/changes';
 import { resolveDraft } from '../../../util/draft/draft';

@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 
 import suggestions from '../../../assets/data/suggestions.json';
 import createSuggestionIterator from '../../../util/suggestions/createSuggestionIterator';
