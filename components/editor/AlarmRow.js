@@ -6,6 +6,7 @@ import { formatAlarm, formatAlarmSummary, getAlarmChoices } from '../../util/dra
 import { formatCount } from '../../util/time/format';
 import DetailRow from '../ui/DetailRow';
 import MenuSheet from '../ui/MenuSheet';
+import LockedRow from './LockedRow';
 
 const LOCKED_REASON = 'Changing this would remove the event’s location alarm.';
 
@@ -40,13 +41,14 @@ export default function AlarmRow({
     }
   }
 
-  return (
-    <DetailRow
-      icon={Bell}
-      label="Alarm"
-      description={isLocked ? LOCKED_REASON : undefined}
-      value={formatAlarmSummary({ alarmOffset, otherAlarmCount, isAllDay }, display)}
-      onPress={isLocked ? undefined : pickAlarm}
-    />
+  const rowProps = {
+    icon: Bell,
+    label: 'Alarm',
+    value: formatAlarmSummary({ alarmOffset, otherAlarmCount, isAllDay }, display),
+  };
+  return isLocked ? (
+    <LockedRow {...rowProps} reason={LOCKED_REASON} />
+  ) : (
+    <DetailRow {...rowProps} onPress={pickAlarm} />
   );
 }

@@ -7,6 +7,7 @@ import groupCalendarsByAccount from '../../util/calendar/groupCalendarsByAccount
 import { getTargetCalendars } from '../../util/draft/targetCalendars';
 import DetailRow from '../ui/DetailRow';
 import MenuSheet from '../ui/MenuSheet';
+import LockedRow from './LockedRow';
 
 const LOCKED_REASON = 'This phone can’t move a saved event without losing details.';
 
@@ -41,14 +42,15 @@ export default function CalendarRow({ calendarId, isLocked, onEdit }) {
     }
   }
 
-  return (
-    <DetailRow
-      icon={CalendarIcon}
-      label="Calendar"
-      description={isLocked ? LOCKED_REASON : undefined}
-      value={calendar?.title ?? 'None'}
-      valueDotColor={calendar?.color}
-      onPress={isLocked || targets.length === 0 ? undefined : pickCalendar}
-    />
+  const rowProps = {
+    icon: CalendarIcon,
+    label: 'Calendar',
+    value: calendar?.title ?? 'None',
+    valueDotColor: calendar?.color,
+  };
+  return isLocked ? (
+    <LockedRow {...rowProps} reason={LOCKED_REASON} />
+  ) : (
+    <DetailRow {...rowProps} onPress={targets.length > 0 ? pickCalendar : undefined} />
   );
 }

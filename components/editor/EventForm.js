@@ -27,6 +27,7 @@ import useSaveDraft from './useSaveDraft';
 const KEYBOARD_GAP = 64;
 const BOTTOM_PADDING = 24;
 
+/** A hook of its own, so that the compiler memoizes it and an edit never converts the notes again. */
 function useDraftBase(source) {
   return createDraftBase(source, useDisplay().timeZone);
 }

@@ -7,6 +7,9 @@ import { getTimeParts } from '../../util/time/format';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../util/time/units';
 import Text from '../ui/Text';
 
+/** A larger label would be cut by the edge of the strip. The readout gives the time in full. */
+const MAX_FONT_SCALE = 1.5;
+
 /** The scale below the day strip. With large text it names every second hour. */
 export default function HourLabels({ pointsPerMinute }) {
   const display = useDisplay();
@@ -24,6 +27,7 @@ export default function HourLabels({ pointsPerMinute }) {
             weight="semibold"
             color="onBackgroundMuted"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.label}
           >
             {period ? `${hour} ${period}` : hour}

@@ -6,7 +6,7 @@ import IconTile from '../ui/IconTile';
 import Text from '../ui/Text';
 
 /** How much of notes over `MAX_DISPLAYED_NOTES_LENGTH` is shown. */
-const EXCERPT_LENGTH = 600;
+const EXCERPT_LENGTH = 300;
 
 /** A row of a RowGroup with notes that cannot be edited here. */
 export default function NotesText({ notes }) {

@@ -4,6 +4,7 @@ import { useSheets } from '../../context/SheetContext';
 import { formatRepeat, FREQUENCY_LABELS, isCustomRepeat } from '../../util/draft/repeatText';
 import DetailRow from '../ui/DetailRow';
 import MenuSheet from '../ui/MenuSheet';
+import LockedRow from './LockedRow';
 
 const OPTIONS = [
   { value: null, label: 'Never' },
@@ -29,13 +30,10 @@ export default function RepeatRow({ repeat, hasUnknownRule, onEdit }) {
     }
   }
 
-  return (
-    <DetailRow
-      icon={Repeat}
-      label="Repeat"
-      description={isLocked ? LOCKED_REASON : undefined}
-      value={formatRepeat(repeat, hasUnknownRule)}
-      onPress={isLocked ? undefined : pickFrequency}
-    />
+  const rowProps = { icon: Repeat, label: 'Repeat', value: formatRepeat(repeat, hasUnknownRule) };
+  return isLocked ? (
+    <LockedRow {...rowProps} reason={LOCKED_REASON} />
+  ) : (
+    <DetailRow {...rowProps} onPress={pickFrequency} />
   );
 }

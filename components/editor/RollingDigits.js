@@ -32,7 +32,7 @@ export default function RollingDigits({ digits, color, isVisible }) {
         value={Number(digits)}
         formattedText={digits}
         spinningAnimationConfig={ROLL}
-        textProps={READOUT_TEXT_PROPS}
+        numberTextProps={READOUT_TEXT_PROPS}
         textStyle={[READOUT_TEXT_STYLE, { color }]}
       />
     </Animated.View>
