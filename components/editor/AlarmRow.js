@@ -23,14 +23,14 @@ export default function AlarmRow({
   const { showSheet } = useSheets();
 
   async function pickAlarm() {
-    const offsets = new Set([...getAlarmChoices(isAllDay), storedOffset]);
+    const offsets = getAlarmChoices(isAllDay, storedOffset);
     const offset = await showSheet(MenuSheet, {
       title: 'Alarm',
       message:
         otherAlarmCount > 0
           ? `The event keeps its ${formatCount(otherAlarmCount, 'other alarm')}.`
           : undefined,
-      options: [...offsets].map((value) => ({
+      options: offsets.map((value) => ({
         value,
         label: formatAlarm(value, isAllDay, display),
       })),

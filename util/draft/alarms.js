@@ -5,12 +5,13 @@ const TIMED_DAY_BEFORE_OFFSET = -MINUTES_PER_DAY;
 /** 09:00 on the previous day, counted from the midnight at which an all-day event starts. */
 const ALL_DAY_DAY_BEFORE_OFFSET = 9 * MINUTES_PER_HOUR - MINUTES_PER_DAY;
 
-const TIMED_OFFSETS = [null, 0, -5, -15, -30, -60, TIMED_DAY_BEFORE_OFFSET];
-const ALL_DAY_OFFSETS = [null, 0, ALL_DAY_DAY_BEFORE_OFFSET];
+const TIMED_OFFSETS = [0, -5, -15, -30, -60, TIMED_DAY_BEFORE_OFFSET];
+const ALL_DAY_OFFSETS = [0, ALL_DAY_DAY_BEFORE_OFFSET];
 
-/** Returns the offsets that the user can pick, in minutes; null is no alarm. */
-export function getAlarmChoices(isAllDay) {
-  return isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS;
+/** Returns null for no alarm, then the offsets on offer and `storedOffset`, latest first. */
+export function getAlarmChoices(isAllDay, storedOffset = null) {
+  const offsets = new Set([...(isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS), storedOffset ?? 0]);
+  return [null, ...[...offsets].sort((first, second) => second - first)];
 }
 
 /** Returns the choice that corresponds to `offsetMinutes` after a switch of `isAllDay`. */

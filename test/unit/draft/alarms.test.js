@@ -27,6 +27,10 @@ test('an all-day event has no minute or hour choices', () => {
   ]);
 });
 
+test('a stored offset is offered among the usual ones', () => {
+  expect(getAlarmChoices(false, -10)).toEqual([null, 0, -5, -10, -15, -30, -60, -1440]);
+});
+
 test('"1 day before" rings at 09:00 once the event becomes all-day', () => {
   const base = createBase();
   const edits = createEdits(base, { alarmOffset: -1440 }, { isAllDay: true });
