@@ -10,7 +10,7 @@
  *   } findOccurrence Reads the current state. The methods below take the result as `occurrence`.
  * @property {(occurrence: object, timeZone: string) => Promise<object>} readDetails
  *   Resolves to `{ alarms, repeat, hasGuests }`.
- * @property {(calendar: object, newEvent: object, timeZone: string) => Promise<object>} createEvent
+ * @property {(calendar: object, newEvent: object, options: object) => Promise<object>} createEvent
  * @property {(occurrence: object, changes: object, options: object) => Promise<object>} updateEvent
  * @property {(occurrence: object, scope?: string) => Promise<object | null>} deleteEvent
  *   Resolves to the data for `restoreEvent`, or to null.
@@ -20,22 +20,16 @@ import CalendarError from '../../util/calendar/CalendarError';
 import { getWritableCalendar, isAvailable, toCalendars } from './calendars';
 import { assertValidScope } from './changes';
 import createCallQueue from './createCallQueue';
+import createPermissionReader from './createPermissionReader';
 import { getQueryRange, isInRange, QUERY_PADDING_MS } from './timing';
 
 /** @returns {import('../../util/calendar/types').CalendarStore} */
 export default function createCalendarStore({ expoCalendar, provider }, adapter) {
   const { runUrgent, runInBackground } = createCallQueue();
+  const { getPermission, requestPermission } = createPermissionReader(expoCalendar);
 
   /** Where a write that failed between its steps left the occurrence, by `requestId`. */
   const interruptedEvents = new Map();
-
-  async function getPermission() {
-    return (await expoCalendar.getCalendarPermissions()).status;
-  }
-
-  async function requestPermission() {
-    return (await expoCalendar.requestCalendarPermissions()).status;
-  }
 
   /** Native error codes differ by platform and call, so the permission is read instead. */
   async function toCalendarError(error) {
@@ -125,9 +119,9 @@ export default function createCalendarStore({ expoCalendar, provider }, adapter)
     return { ...occurrence.event, ...(await adapter.readDetails(occurrence, timeZone)) };
   }
 
-  function createEvent(calendarsById, newEvent, { timeZone }) {
+  function createEvent(calendarsById, newEvent, options) {
     const calendar = getWritableCalendar(calendarsById, newEvent.calendarId);
-    return adapter.createEvent(calendar, newEvent, timeZone);
+    return adapter.createEvent(calendar, newEvent, options);
   }
 
   async function updateEvent(calendarsById, event, changes, { timeZone, scope, requestId }) {

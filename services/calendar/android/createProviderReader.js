@@ -22,6 +22,7 @@ import {
   REMINDER_COLUMNS,
   REMINDERS_URI,
 } from './contract';
+import listExpoInstances from './listExpoInstances';
 import { isCancelled, isHidden, isMaster, toEvent } from './rows';
 import { getRowSpan } from './timingColumns';
 
@@ -29,7 +30,7 @@ function getInstanceSpan({ allDay, begin, end }) {
   return { isAllDay: Boolean(allDay), startMs: begin, endMs: end };
 }
 
-export default function createProviderReader(provider) {
+export default function createProviderReader({ expoCalendar, provider }) {
   function queryInstances(fromMs, toMs, selection, selectionArgs) {
     const uri = `${INSTANCES_URI}/${fromMs}/${toMs}`;
     return provider.query(uri, INSTANCE_COLUMNS, selection, selectionArgs);
@@ -59,8 +60,9 @@ export default function createProviderReader(provider) {
   async function listEvents(calendarsById, fromMs, toMs) {
     const calendarIds = [...calendarsById.keys()];
     const selection = `calendar_id IN (${calendarIds.map(() => '?').join()})`;
-    const instances = await queryInstances(fromMs, toMs, selection, calendarIds);
-    return instances
+    const rows = await queryInstances(fromMs, toMs, selection, calendarIds);
+    const instances = await listExpoInstances(expoCalendar, rows, { calendarIds, fromMs, toMs });
+    return (instances ?? rows)
       .filter((instance) => !isHidden(instance))
       .map((instance) => {
         const calendar = calendarsById.get(`${instance.calendar_id}`);
@@ -119,5 +121,13 @@ export default function createProviderReader(provider) {
     return exceptions;
   }
 
-  return { listEvents, findOccurrence, loadExceptions };
+  /** Resolves to the ids of the events with the calendar, times and title of `row`. */
+  async function listCopyIds({ calendar_id, dtstart, dtend, title }) {
+    const selection = 'calendar_id=? AND dtstart=? AND dtend=? AND title=? AND deleted=?';
+    return (await queryEvents(selection, calendar_id, dtstart, dtend, title, 0)).map(
+      ({ _id }) => _id,
+    );
+  }
+
+  return { listEvents, findOccurrence, loadExceptions, listCopyIds };
 }

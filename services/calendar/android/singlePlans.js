@@ -5,6 +5,7 @@
  * @property {object[]} operations One atomic batch.
  * @property {import('./operations').RowTarget} target The row of the saved occurrence.
  * @property {object} row That row after the batch, so that no read has to follow the write.
+ * @property {object} [values] The changed columns, from `planUpdateThis`.
  */
 import createRefusal from '../../../util/recurrence/createRefusal';
 import { createRule } from '../../../util/recurrence/repeat';
@@ -32,7 +33,8 @@ export function planInsert(stored) {
   return { operations: insertEvent(stored), target: { insertIndex: 0 }, row: stored.row };
 }
 
-export function planCreate(newEvent, timeZone) {
+/** Returns the `StoredEvent` of a `NewEvent`. */
+export function toStoredEvent(newEvent, timeZone) {
   const span = toSpan(newEvent.timing, timeZone);
   const row = {
     calendar_id: Number(newEvent.calendarId),
@@ -40,7 +42,7 @@ export function planCreate(newEvent, timeZone) {
     ...getTextValues(newEvent),
     ...getTimingValues({ ...span, rule: createRule(newEvent.repeat, span, timeZone) }),
   };
-  return planInsert({ row, reminders: newEvent.alarmOffsets.map(createReminder), attendees: [] });
+  return { row, reminders: newEvent.alarmOffsets.map(createReminder), attendees: [] };
 }
 
 /** Returns the `StoredEvent` that `planInsert` takes to bring back a deleted single event. */
@@ -123,6 +125,7 @@ export function planUpdateThis(occurrence, changes, timeZone) {
     ],
     target,
     row: { ...row, ...values },
+    values,
   };
 }
 

@@ -115,7 +115,7 @@ export default function createIosCalendarStore(nativeApi) {
     listEvents,
     findOccurrence,
     readDetails,
-    createEvent: (calendar, event, timeZone) =>
+    createEvent: (calendar, event, { timeZone }) =>
       insertEvent(
         calendar,
         getCreateFields(event, { timeZone, deviceTimeZone: getDeviceTimeZone() }),

@@ -137,7 +137,8 @@ export function createHarness(platform, events = [], options = {}) {
     listRows: async (...range) => (await listEvents(...range)).map(formatRow),
     getDetails: async (rowPrefix) =>
       store.getEventDetails(await findEvent(rowPrefix), { timeZone }),
-    createEvent: (overrides) => store.createEvent(createNewEvent(overrides), { timeZone }),
+    createEvent: (overrides, requestId) =>
+      store.createEvent(createNewEvent(overrides), { timeZone, requestId }),
     updateEvent: async (rowPrefix, changes, scope) =>
       store.updateEvent(await findEvent(rowPrefix), changes, { timeZone, scope }),
     deleteEvent: async (rowPrefix, scope) =>

@@ -1,6 +1,7 @@
 import { MS_PER_DAY } from '../../../util/time/units';
 import { STATUS_CANCELED } from './androidRules';
 import createAndroidDatabase from './createAndroidDatabase';
+import createAndroidEventApi from './createAndroidEventApi';
 import createNativeRuntime from './createNativeRuntime';
 
 const OWNER_EMAIL = 'me@example.com';
@@ -38,12 +39,14 @@ function toRow(event, isSynced) {
  * @param {object} scenario The fake store's shape, with numeric ids. A calendar also takes
  *   `androidFields`, and an event takes `androidColumns` and `androidReminders`.
  * @param {string} [scenario.accountType]
+ * @param {string} [scenario.numberingSystem] The digits of the phone's locale, such as `arab`.
  * @param {boolean} [scenario.isSyncPaused] Leaves new rows without a sync id.
  */
 export default function createAndroidDouble(scenario) {
   const { accountType = 'com.google', isSyncPaused = false } = scenario;
   const runtime = createNativeRuntime(scenario);
   const database = createAndroidDatabase(() => accountType);
+  const eventApi = createAndroidEventApi(scenario, runtime, { query: database.query, applyBatch });
   const calendars = scenario.calendars.map((calendar) => ({
     id: calendar.id,
     title: calendar.title ?? null,
@@ -54,6 +57,7 @@ export default function createAndroidDouble(scenario) {
     isSynced: true,
     isPrimary: false,
     ownerAccount: OWNER_EMAIL,
+    ...eventApi.createCalendarMethods(calendar.id),
     ...calendar.androidFields,
   }));
 
@@ -87,6 +91,16 @@ export default function createAndroidDouble(scenario) {
       expoCalendar: {
         ...runtime.permissionApi,
         getCalendars: runtime.createCall('getCalendars', () => calendars),
+        listEvents: runtime.createCall('listEvents', (calendarIds, from, to) => {
+          const visibleIds = calendars
+            .filter(
+              ({ id, isVisible }) =>
+                isVisible && (calendarIds.length === 0 || calendarIds.includes(id)),
+            )
+            .map(({ id }) => id);
+          return eventApi.listEvents(visibleIds, from, to);
+        }),
+        ExpoCalendarEvent: { get: eventApi.getEvent },
       },
       provider: {
         addListener: runtime.addListener,

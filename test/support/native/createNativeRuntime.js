@@ -3,7 +3,11 @@ export default function createNativeRuntime({ permission = 'granted', permission
   const listeners = new Set();
   const calls = [];
   let status = permission;
+  let isStatusStale = false;
   let beforeCall = () => {};
+
+  /** expo-calendar guards its calls with the same status that it reports. */
+  const readStatus = () => (isStatusStale ? 'undetermined' : status);
 
   function emitChange() {
     [...listeners].forEach((listener) => listener());
@@ -15,7 +19,7 @@ export default function createNativeRuntime({ permission = 'granted', permission
       const call = { name, args };
       calls.push(call);
       await beforeCall(call);
-      if (status !== 'granted') {
+      if (readStatus() !== 'granted') {
         throw new Error(`${name} needs calendar permission`);
       }
       return implementation(...args);
@@ -24,10 +28,10 @@ export default function createNativeRuntime({ permission = 'granted', permission
 
   const permissionApi = {
     EntityTypes: { EVENT: 'event' },
-    getCalendarPermissions: async () => ({ status }),
+    getCalendarPermissions: async () => ({ status: readStatus() }),
     async requestCalendarPermissions() {
       status = status === 'undetermined' ? (permissionResponse ?? 'granted') : status;
-      return { status };
+      return { status: readStatus() };
     },
   };
 
@@ -43,6 +47,10 @@ export default function createNativeRuntime({ permission = 'granted', permission
     /** `hook(call)` runs before each native call; it can throw, wait or change the state. */
     setBeforeCall(hook) {
       beforeCall = hook;
+    },
+    /** While stale, the status reads as undetermined, as it can on iOS after the prompt. */
+    setStatusStale(isStale) {
+      isStatusStale = isStale;
     },
     setPermission(newStatus) {
       status = newStatus;

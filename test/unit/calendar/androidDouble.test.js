@@ -1,5 +1,5 @@
 import createAndroidDouble from '../../support/native/createAndroidDouble';
-import { createSeries, HOME_ID } from '../../support/native/calendarHarness';
+import { BERLIN, createAlarms, createSeries, HOME_ID } from '../../support/native/calendarHarness';
 
 // The adapter tests mean little unless the double is as strict as the provider.
 const BASE_URI = 'content://com.android.calendar';
@@ -53,4 +53,58 @@ test('hides a series without a sync id when an occurrence is cancelled', async (
   const values = { originalInstanceTime: FIRST_START_MS, eventStatus: 2 };
   await provider.applyBatch([{ type: 'insert', uri: `${BASE_URI}/exception/30`, values }]);
   expect(await countInstances(provider)).toBe(0);
+});
+
+describe('expo-calendar', () => {
+  const RANGE = [new Date('2027-03-01'), new Date('2027-04-01')];
+
+  async function createApi(overrides) {
+    const { expoCalendar, provider } = createAndroidDouble({
+      deviceTimeZone: BERLIN,
+      calendars: [{ id: HOME_ID, allowsModifications: false }],
+      events: [createSeries({ alarms: createAlarms(-10), ...overrides })],
+    }).nativeApi;
+    const [calendar] = await expoCalendar.getCalendars();
+    return { calendar, provider, listAll: () => expoCalendar.listEvents([], ...RANGE) };
+  }
+
+  test('lists alarms only at the top level, whose results cannot be updated', async () => {
+    const { calendar, listAll } = await createApi();
+    const [event] = await listAll();
+    expect(event.alarms).toEqual([{ relativeOffset: -10, method: 'alert' }]);
+    await expect(event.update({ title: 'Glazing' })).rejects.toThrow('arguments');
+    expect((await calendar.listEvents(...RANGE))[0].alarms).toEqual([]);
+  });
+
+  test('fails a listing on a rule with a trailing semicolon', async () => {
+    const { listAll } = await createApi({ rrule: 'FREQ=WEEKLY;' });
+    await expect(listAll()).rejects.toThrow('IndexOutOfBounds');
+  });
+
+  test('updates and deletes a whole series, even in a read-only calendar', async () => {
+    const { calendar, listAll } = await createApi();
+    const [, , event] = await calendar.listEvents(...RANGE);
+    await event.update({ title: 'Glazing' });
+    expect((await listAll()).map(({ title }) => title)).toEqual(Array(5).fill('Glazing'));
+    await event.getOccurrenceSync({ futureEvents: true }).delete();
+    expect(await listAll()).toEqual([]);
+  });
+
+  test('leaves DURATION and stale instances when recurrenceRule is null', async () => {
+    const { calendar, provider } = await createApi();
+    await (await calendar.listEvents(...RANGE))[0].update({ recurrenceRule: null });
+    expect(
+      await provider.query(`${BASE_URI}/events`, ['rrule', 'duration'], '_id=?', ['30']),
+    ).toEqual([{ rrule: null, duration: 'PT3600S' }]);
+    expect(await countInstances(provider)).toBe(5);
+  });
+
+  test.each([
+    ['must be UTC', {}],
+    ['cannot be PT…S', { timeZone: 'UTC', recurrenceRule: { frequency: 'yearly' } }],
+  ])('creates an all-day row that fails "%s"', async (message, overrides) => {
+    const { calendar } = await createApi();
+    const fields = { startDate: RANGE[0], endDate: RANGE[1], allDay: true, ...overrides };
+    await expect(calendar.createEvent(fields)).rejects.toThrow(message);
+  });
 });
