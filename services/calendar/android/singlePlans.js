@@ -26,7 +26,7 @@ import {
   updateEvent,
 } from './operations';
 import { createReminder } from './rows';
-import { formatDuration, getTimingValues } from './timingColumns';
+import { formatDuration, getRowSpan, getTimingValues } from './timingColumns';
 
 /** @param {import('./createProviderReader').StoredEvent} stored */
 export function planInsert(stored) {
@@ -65,7 +65,11 @@ function assignSyncId(masterRow, { source }) {
   }
   const account = `account_name=${encodeURIComponent(source.name)}&account_type=${source.type}`;
   const uri = `${EVENTS_URI}/${masterRow._id}?caller_is_syncadapter=true&${account}`;
-  const values = { _sync_id: `daylark-${masterRow._id}-${masterRow.dtstart}` };
+  const values = {
+    _sync_id: `daylark-${masterRow._id}-${masterRow.dtstart}`,
+    // The provider clears DTEND in this update, which would leave such a master without a length.
+    ...(!masterRow.duration && { dtend: null, duration: formatDuration(getRowSpan(masterRow)) }),
+  };
   return [{ type: 'update', uri, values, expectedCount: 1 }];
 }
 

@@ -94,6 +94,8 @@ export default function createAndroidDatabase(getAccountType) {
       assertValidEvent(row);
     }
     if (values._sync_id) {
+      // A sync adapter's update clears the DTEND of a series without setting a DURATION.
+      row.dtend = row.rrule ? null : row.dtend;
       const exceptions = tables.events.filter((other) => other.original_id === row._id);
       exceptions.forEach((exception) => (exception.original_sync_id = values._sync_id));
     }

@@ -124,6 +124,16 @@ describe('series that other apps wrote', () => {
     expect(await listEvents()).toMatchObject([{ timing: createTiming('03-02 18:00') }]);
   });
 
+  test('keeps the length of a local master with DTEND when it assigns a sync id', async () => {
+    const androidColumns = { duration: null, dtend: Date.parse('2027-03-02T18:00Z') };
+    const { controls, deleteEvent, findEvent } = createAndroid([createSeries({ androidColumns })], {
+      accountType: 'LOCAL',
+    });
+    await deleteEvent('03-09', 'this');
+    controls.rebuildInstances();
+    expect(await findEvent('03-16')).toMatchObject({ timing: createTiming('03-16 18:00') });
+  });
+
   test('counts a start that its rule does not select towards COUNT', async () => {
     const { updateEvent, listRows } = createAndroid([
       createSeries({ rrule: 'FREQ=WEEKLY;BYDAY=FR;COUNT=3' }),
