@@ -10,7 +10,8 @@ import useIsLargeText from '../../hooks/useIsLargeText';
 import useTimelineScroll from '../../hooks/useTimelineScroll';
 import useTimelineWeeks from '../../hooks/useTimelineWeeks';
 import { SCROLL_RANGE_DAYS, setVisibleDates } from '../../store/timelineStore';
-import { getDayLayout, listCurrentDateKeys, listDateKeys } from '../../util/timeline/timelineDays';
+import { addDays } from '../../util/time/dateKeys';
+import { listCurrentDateKeys, listDateKeys } from '../../util/timeline/timelineDays';
 import LoadNotice from '../events/LoadNotice';
 import { NO_WRITABLE_CALENDAR_MESSAGE } from '../events/useNewEvent';
 import Notice from '../ui/Notice';
@@ -35,6 +36,8 @@ function reportVisibleDates({ viewableItems }) {
 /** The endless list of days from `startDateKey`. */
 export default function TimelineList({ startDateKey }) {
   const display = useDisplay();
+  const { todayKey } = display;
+  const tomorrowKey = addDays(todayKey, 1);
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
   const { entriesByDate, failedCalendarIds, hasError } = useTimelineWeeks(startDateKey);
   const { listRef, viewportRef, handleLoad, scrollIntoView } = useTimelineScroll(startDateKey);
@@ -61,7 +64,9 @@ export default function TimelineList({ startDateKey }) {
           testID="timeline-list"
           data={listDateKeys(startDateKey, dayCount)}
           keyExtractor={getItemKey}
-          getItemType={(dateKey) => getDayLayout(dateKey, false, display).type}
+          getItemType={(dateKey) =>
+            dateKey === todayKey || dateKey === tomorrowKey ? dateKey : 'row'
+          }
           renderItem={({ item: dateKey, index }) => (
             <TimelineItem
               dateKey={dateKey}
@@ -71,7 +76,7 @@ export default function TimelineList({ startDateKey }) {
             />
           )}
           ListHeaderComponent={
-            startDateKey !== display.todayKey && <EarlierButton startDateKey={startDateKey} />
+            startDateKey !== todayKey && <EarlierButton startDateKey={startDateKey} />
           }
           drawDistance={250}
           onEndReached={() => setDayCount((count) => count + PAGE_DAY_COUNT)}

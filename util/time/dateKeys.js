@@ -11,12 +11,19 @@ dayjs.extend(utc);
 
 const DATE_KEY_FORMAT = 'YYYY-MM-DD';
 
+export function padTwoDigits(value) {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
 export function toEpochDay(dateKey) {
   return Date.parse(dateKey) / MS_PER_DAY;
 }
 
 export function fromEpochDay(epochDay) {
-  return new Date(epochDay * MS_PER_DAY).toISOString().slice(0, DATE_KEY_FORMAT.length);
+  // Several times faster than toISOString, and the Timeline calls this on every scroll step.
+  const date = new Date(epochDay * MS_PER_DAY);
+  const year = `${date.getUTCFullYear()}`.padStart(4, '0');
+  return `${year}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
 }
 
 export function addDays(dateKey, dayCount) {

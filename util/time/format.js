@@ -7,16 +7,14 @@
  * @property {boolean} uses24hourClock
  * @property {boolean} isMonthFirst "Jan 11" instead of "11 Jan".
  */
-import { formatDateKey, getMonthStartKey } from './dateKeys';
+import { formatDateKey, getMonthStartKey, getWeekday, padTwoDigits } from './dateKeys';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './units';
 import { getMinutesOfDay } from './zones';
 
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
 /** Durations from this length are written in days. */
 const LONG_DURATION_MINUTES = 2 * MINUTES_PER_DAY;
-
-function padTwoDigits(value) {
-  return value < 10 ? `0${value}` : `${value}`;
-}
 
 /** Returns `{ hour: '2', minute: '30', period: 'pm' }`; `period` is '' on a 24-hour clock. */
 export function getTimeParts(minutesOfDay, { uses24hourClock }) {
@@ -87,7 +85,7 @@ export function formatDateWithYear(dateKey, { isMonthFirst }) {
 
 /** "Mon". */
 export function getWeekdayName(dateKey) {
-  return formatDateKey(dateKey, 'ddd');
+  return WEEKDAY_NAMES[getWeekday(dateKey)];
 }
 
 /** "January", with the year when it differs from that of the optional `todayKey`. */
