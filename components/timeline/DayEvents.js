@@ -1,3 +1,6 @@
+import { useFlashListContext } from '@shopify/flash-list';
+import { useLayoutEffect } from 'react';
+
 import { hasEnded } from '../../util/timeline/dayText';
 import selectDayEntries from '../../util/timeline/selectDayEntries';
 import EventRow from './EventRow';
@@ -13,6 +16,16 @@ export default function DayEvents({ dateKey, entries, dayDetail, variant, nowMs 
   const shownEntries = selectDayEntries(entries, dayDetail);
   const hiddenCount = entries.length - shownEntries.length;
   const isSummary = dayDetail === 'summary';
+  const list = useFlashListContext();
+
+  // Without this, FlashList learns of a day's new height a frame late, and days overlap meanwhile.
+  useLayoutEffect(() => {
+    if (isSummary || !list) {
+      return undefined;
+    }
+    list.layout();
+    return list.layout;
+  }, [list, isSummary, shownEntries.length]);
 
   return (
     <>

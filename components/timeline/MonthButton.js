@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../context/DisplayProvider';
 import { useSheets } from '../../context/SheetContext';
 import { useTheme } from '../../context/ThemeProvider';
-import { useClockStore } from '../../store/clockStore';
+import useTimeZoneLabel from '../../hooks/useTimeZoneLabel';
 import { jumpToDate, setDayDetail, useTimelineStore } from '../../store/timelineStore';
 import { showTimeOverlay } from '../../store/timeOverlayStore';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
-import { formatMonth, formatZoneCity } from '../../util/time/format';
-import { getOffsetMinutes } from '../../util/time/zones';
+import { getMonthStartKey } from '../../util/time/dateKeys';
+import { formatMonth } from '../../util/time/format';
 import MonthSheet from '../month/MonthSheet';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -20,13 +20,11 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'showTime', label: 'Show the time' }];
 export default function MonthButton({ onNewEvent }) {
   const { colors } = useTheme();
   const { showSheet } = useSheets();
-  const { todayKey, timeZone, deviceTimeZone } = useDisplay();
-  const monthName = useTimelineStore((state) =>
-    formatMonth(state.firstVisibleDateKey ?? todayKey, todayKey),
+  const { todayKey } = useDisplay();
+  const monthStartKey = useTimelineStore((state) =>
+    getMonthStartKey(state.firstVisibleDateKey ?? todayKey),
   );
-  const hasOtherOffset = useClockStore(
-    ({ nowMs }) => getOffsetMinutes(nowMs, timeZone) !== getOffsetMinutes(nowMs, deviceTimeZone),
-  );
+  const timeZoneLabel = useTimeZoneLabel();
 
   async function pickDate() {
     const selectedDateKey = useTimelineStore.getState().firstVisibleDateKey ?? todayKey;
@@ -51,16 +49,14 @@ export default function MonthButton({ onNewEvent }) {
       >
         <View style={styles.month}>
           <Text variant="heading" style={styles.monthName}>
-            {monthName}
+            {formatMonth(monthStartKey, todayKey)}
           </Text>
           <ChevronDown size={18} color={colors.onBackground} />
         </View>
-        {hasOtherOffset && (
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="primary"
-          >{`${formatZoneCity(timeZone)} time`}</Text>
+        {timeZoneLabel && (
+          <Text variant="caption" weight="semibold" color="primary">
+            {timeZoneLabel}
+          </Text>
         )}
       </Touchable>
     </View>

@@ -5,6 +5,7 @@ import { useCalendars, useVisibleCalendars } from '../../hooks/useCalendars';
 import { useTimelineStore } from '../../store/timelineStore';
 import MessageView from '../ui/MessageView';
 import LoadError from './LoadError';
+import TimelineDataProvider from './TimelineDataProvider';
 import TimelineList from './TimelineList';
 import TodayButton from './TodayButton';
 
@@ -40,10 +41,10 @@ export default function TimelineBody() {
     );
   }
   return (
-    <>
+    <TimelineDataProvider startDateKey={startDateKey}>
       {/* FlashList cannot prepend reliably, so a new first day gets a new list. */}
       <TimelineList key={startDateKey} startDateKey={startDateKey} />
       <TodayButton />
-    </>
+    </TimelineDataProvider>
   );
 }

@@ -1,48 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { useTimelineData } from '../../context/TimelineContext';
+import TimelineDay from './TimelineDay';
 
-import { useDisplay } from '../../context/DisplayProvider';
-import { formatWeekHeading } from '../../util/timeline/dayText';
-import { getDayLayout } from '../../util/timeline/timelineDays';
-import SectionHeading from '../ui/SectionHeading';
-import DayBlock from './DayBlock';
-import DayRow from './DayRow';
-import EmptyWeekMessage from './EmptyWeekMessage';
-import TodayBlock from './TodayBlock';
-
-/** One day of the list. `entries` is undefined while the day is loading. */
-export default function TimelineItem({ dateKey, entries, isFirst, isWeekEmpty }) {
-  const display = useDisplay();
-  const { type, defaultDetail, hasWeekHeading } = getDayLayout(dateKey, isFirst, display);
-
-  if (type === 'today') {
-    return (
-      <View style={[styles.item, !isFirst && styles.belowRows]}>
-        <TodayBlock dateKey={dateKey} entries={entries} />
-      </View>
-    );
-  }
-  if (type === 'tomorrow') {
-    return (
-      <View style={styles.item}>
-        <DayBlock dateKey={dateKey} entries={entries} />
-        {isWeekEmpty && <EmptyWeekMessage />}
-      </View>
-    );
-  }
+/** Picks one day's data, so that a week that loads re-renders only its own days. */
+export default function TimelineItem({ dateKey, isFirst }) {
+  const { entriesByDate, isWeekEmpty } = useTimelineData();
   return (
-    <View style={styles.item}>
-      {hasWeekHeading && (
-        <SectionHeading style={[styles.weekHeading, !isFirst && styles.belowRows]}>
-          {formatWeekHeading(dateKey, display)}
-        </SectionHeading>
-      )}
-      <DayRow dateKey={dateKey} entries={entries} defaultDetail={defaultDetail} />
-    </View>
+    <TimelineDay
+      dateKey={dateKey}
+      entries={entriesByDate[dateKey]}
+      isFirst={isFirst}
+      isWeekEmpty={isWeekEmpty}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  item: { paddingHorizontal: 12 },
-  belowRows: { paddingTop: 18 },
-  weekHeading: { paddingHorizontal: 18 },
-});

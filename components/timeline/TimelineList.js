@@ -8,15 +8,12 @@ import { useCalendarsById } from '../../hooks/useCalendars';
 import useFeedback from '../../hooks/useFeedback';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import useTimelineScroll from '../../hooks/useTimelineScroll';
-import useTimelineWeeks from '../../hooks/useTimelineWeeks';
 import { SCROLL_RANGE_DAYS, setVisibleDates } from '../../store/timelineStore';
 import { addDays } from '../../util/time/dateKeys';
-import { listCurrentDateKeys, listDateKeys } from '../../util/timeline/timelineDays';
-import LoadNotice from '../events/LoadNotice';
+import { listDateKeys } from '../../util/timeline/timelineDays';
 import { NO_WRITABLE_CALENDAR_MESSAGE } from '../events/useNewEvent';
 import Notice from '../ui/Notice';
 import EarlierButton from './EarlierButton';
-import LoadError from './LoadError';
 import TimelineItem from './TimelineItem';
 import useRowActions from './useRowActions';
 
@@ -27,6 +24,8 @@ const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 const getItemKey = (dateKey) => dateKey;
 
+const renderItem = ({ item, index }) => <TimelineItem dateKey={item} isFirst={index === 0} />;
+
 function reportVisibleDates({ viewableItems }) {
   if (viewableItems.length > 0) {
     setVisibleDates(viewableItems[0].item, viewableItems.at(-1).item);
@@ -35,28 +34,17 @@ function reportVisibleDates({ viewableItems }) {
 
 /** The endless list of days from `startDateKey`. */
 export default function TimelineList({ startDateKey }) {
-  const display = useDisplay();
-  const { todayKey } = display;
+  const { todayKey } = useDisplay();
   const tomorrowKey = addDays(todayKey, 1);
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
-  const { entriesByDate, failedCalendarIds, hasError } = useTimelineWeeks(startDateKey);
   const { listRef, viewportRef, handleLoad, scrollIntoView } = useTimelineScroll(startDateKey);
   const actions = useRowActions();
   const calendarsById = useCalendarsById();
   const isLargeText = useIsLargeText();
   const { vibrate } = useFeedback();
 
-  if (hasError && entriesByDate[startDateKey] === undefined) {
-    return <LoadError />;
-  }
-
-  const isWeekEmpty =
-    failedCalendarIds.length === 0 &&
-    listCurrentDateKeys(display).every((dateKey) => entriesByDate[dateKey]?.length === 0);
-
   return (
     <TimelineContext value={{ ...actions, calendarsById, isLargeText, vibrate, scrollIntoView }}>
-      <LoadNotice hasError={hasError} failedCalendarIds={failedCalendarIds} />
       {!actions.canAddEvents && <Notice message={NO_WRITABLE_CALENDAR_MESSAGE} />}
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <FlashList
@@ -67,14 +55,7 @@ export default function TimelineList({ startDateKey }) {
           getItemType={(dateKey) =>
             dateKey === todayKey || dateKey === tomorrowKey ? dateKey : 'row'
           }
-          renderItem={({ item: dateKey, index }) => (
-            <TimelineItem
-              dateKey={dateKey}
-              entries={entriesByDate[dateKey]}
-              isFirst={index === 0}
-              isWeekEmpty={isWeekEmpty}
-            />
-          )}
+          renderItem={renderItem}
           ListHeaderComponent={
             startDateKey !== todayKey && <EarlierButton startDateKey={startDateKey} />
           }
