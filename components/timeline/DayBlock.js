@@ -58,7 +58,13 @@ export default function DayBlock({ dateKey, entries, isToday, statusLine, nowMs 
 }
 
 const styles = StyleSheet.create({
-  block: { marginBottom: 8, paddingTop: 14, paddingBottom: 8, borderRadius: RADIUS.block },
+  block: {
+    marginHorizontal: 12,
+    marginBottom: 8,
+    paddingTop: 14,
+    paddingBottom: 8,
+    borderRadius: RADIUS.block,
+  },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

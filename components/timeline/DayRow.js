@@ -69,7 +69,7 @@ export default function DayRow({ dateKey, entries, defaultDetail }) {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingVertical: 2, borderBottomWidth: 1 },
+  day: { marginHorizontal: 12, paddingVertical: 2, borderBottomWidth: 1 },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   heading: {
     minHeight: 44,

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    paddingHorizontal: 18,
+    paddingHorizontal: 30,
     paddingVertical: 24,
   },
   message: { flex: 1, lineHeight: 24 },

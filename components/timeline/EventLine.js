@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import { useTimeline } from '../../context/TimelineContext';
@@ -9,29 +10,32 @@ import ColorDot from '../ui/ColorDot';
 import Text from '../ui/Text';
 
 /** A row's dot, title and time. At large text sizes the time goes below the whole title. */
-export default function EventLine({ entry, color, variant, isMuted }) {
+export default function EventLine({ entry, color, variant, isMuted, animatedStyle }) {
   const display = useDisplay();
   const { isLargeText } = useTimeline();
   const textProps = isMuted
     ? { weight: 'medium', color: 'onBackgroundMuted' }
     : { weight: 'semibold' };
+  const texts = (
+    <>
+      <Text
+        variant={variant === 'row' ? 'body' : 'large'}
+        {...textProps}
+        numberOfLines={isLargeText ? undefined : 2}
+        style={!isLargeText && styles.filling}
+      >
+        {getEventTitle(entry.event)}
+      </Text>
+      <Text {...textProps} isTabular>
+        {formatEntryTime(entry, display)}
+      </Text>
+    </>
+  );
   return (
-    <View style={[styles.line, variant !== 'row' && styles.blockLine]}>
+    <Animated.View style={[styles.line, variant !== 'row' && styles.blockLine, animatedStyle]}>
       <ColorDot color={color} />
-      <View style={[styles.text, !isLargeText && styles.sideBySide]}>
-        <Text
-          variant={variant === 'row' ? 'body' : 'large'}
-          {...textProps}
-          numberOfLines={isLargeText ? undefined : 2}
-          style={!isLargeText && styles.title}
-        >
-          {getEventTitle(entry.event)}
-        </Text>
-        <Text {...textProps} isTabular>
-          {formatEntryTime(entry, display)}
-        </Text>
-      </View>
-    </View>
+      {isLargeText ? <View style={styles.filling}>{texts}</View> : texts}
+    </Animated.View>
   );
 }
 
@@ -45,12 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   blockLine: { gap: 12 },
-  text: { flex: 1 },
-  sideBySide: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 10,
-  },
-  title: { flexShrink: 1 },
+  filling: { flex: 1 },
 });

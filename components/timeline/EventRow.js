@@ -1,7 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import { useTimeline } from '../../context/TimelineContext';
@@ -32,7 +31,7 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
   const swipe = useRowSwipe(rowKey);
   const calendar = calendarsById.get(event.calendarId);
   const isExpanded = phase === 'expanded';
-  const inset = variant === 'row' && !isLargeText ? styles.narrowInset : styles.wideInset;
+  const isBesideDate = variant === 'row' && !isLargeText;
 
   function handlePress() {
     if (swipe.hasSwiped()) {
@@ -49,43 +48,45 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
 
   return (
     <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-      <View testID="event-row" collapsable={false} style={[styles.row, inset]}>
+      <View
+        testID="event-row"
+        collapsable={false}
+        style={[styles.row, !isBesideDate && styles.inset]}
+      >
         {isHighlighted && <RowHighlight rowKey={rowKey} offsetX={swipe.offsetX} />}
-        <View style={styles.line}>
-          <Touchable
-            aria-label={getEventAccessibilityLabel(event, calendar, display)}
-            accessibilityActions={listRowActions(event, { isExpanded, canAddEvents })}
-            onAccessibilityAction={({ nativeEvent }) =>
-              runRowAction(nativeEvent.actionName, event, rowKey)
-            }
-            unstable_pressDelay={PRESS_DELAY_MS}
-            delayLongPress={LONG_PRESS_DELAY_MS}
-            onPress={handlePress}
-            onLongPress={() => startNewEvent(dateKey)}
-            style={styles.button}
-          >
-            <Animated.View style={swipe.lineStyle}>
-              <EventLine
-                entry={entry}
-                color={calendar?.color}
-                variant={variant}
-                isMuted={isMuted}
-              />
-            </Animated.View>
-          </Touchable>
-          {hiddenCount > 0 ? (
-            <HiddenCountButton count={hiddenCount} onPress={() => setDayDetail(dateKey, 'list')} />
-          ) : (
-            <IconButton
-              label="Actions"
-              icon={EllipsisVertical}
-              size={18}
-              color="onBackgroundMuted"
-              onPress={() => swipe.hasSwiped() || showRowMenu(event, rowKey)}
-              style={styles.menuButton}
-            />
-          )}
-        </View>
+
+        <Touchable
+          aria-label={getEventAccessibilityLabel(event, calendar, display)}
+          accessibilityActions={listRowActions(event, { isExpanded, canAddEvents })}
+          onAccessibilityAction={({ nativeEvent }) =>
+            runRowAction(nativeEvent.actionName, event, rowKey)
+          }
+          unstable_pressDelay={PRESS_DELAY_MS}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          onPress={handlePress}
+          onLongPress={() => startNewEvent(dateKey)}
+          style={styles.button}
+        >
+          <EventLine
+            entry={entry}
+            color={calendar?.color}
+            variant={variant}
+            isMuted={isMuted}
+            animatedStyle={swipe.lineStyle}
+          />
+        </Touchable>
+        {hiddenCount > 0 ? (
+          <HiddenCountButton count={hiddenCount} onPress={() => setDayDetail(dateKey, 'list')} />
+        ) : (
+          <IconButton
+            label="Actions"
+            icon={EllipsisVertical}
+            size={18}
+            color="onBackgroundMuted"
+            onPress={() => swipe.hasSwiped() || showRowMenu(event, rowKey)}
+            style={styles.menuButton}
+          />
+        )}
         {phase !== 'closed' && (
           <RowDetails
             key={rowKey}
@@ -102,10 +103,10 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
 }
 
 const styles = StyleSheet.create({
-  row: { marginRight: 6 },
-  wideInset: { marginLeft: 8 },
-  narrowInset: { marginLeft: 0 },
-  line: { zIndex: 1, flexDirection: 'row', alignItems: 'center' },
-  button: { flex: 1, borderRadius: RADIUS.control },
-  menuButton: { marginRight: -6, marginLeft: -4 },
+  // RowDetails is as wide as the row, so it wraps onto a line of its own.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: 6 },
+  inset: { marginLeft: 8 },
+
+  button: { zIndex: 1, flex: 1, borderRadius: RADIUS.control },
+  menuButton: { zIndex: 1, marginRight: -6, marginLeft: -4 },
 });

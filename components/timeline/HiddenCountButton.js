@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
@@ -15,15 +15,18 @@ export default function HiddenCountButton({ count, onPress }) {
       onPress={onPress}
       style={styles.button}
     >
-      <View style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}>
-        <Text variant="caption" weight="bold">{`+${count}`}</Text>
-      </View>
+      <Text
+        variant="caption"
+        weight="bold"
+        style={[styles.badge, { backgroundColor: colors.surfaceVariant }]}
+      >{`+${count}`}</Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    zIndex: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
@@ -33,5 +36,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: RADIUS.pill,
   },
-  badge: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS.pill },
+  badge: {
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+  },
 });

@@ -103,7 +103,7 @@ export default function RowDetails({ rowKey, event, phase, variant, progress }) 
 
 const styles = StyleSheet.create({
   background: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.control },
-  frame: { zIndex: 2 },
+  frame: { zIndex: 2, width: '100%' },
   content: { position: 'absolute', top: 0, left: 0, right: 0, transformOrigin: 'top' },
   details: {
     flexDirection: 'row',

@@ -16,33 +16,32 @@ export default function TimelineDay({ dateKey, entries, isFirst, isWeekEmpty }) 
 
   if (type === 'today') {
     return (
-      <View style={[styles.item, !isFirst && styles.belowRows]}>
+      <View style={!isFirst && styles.belowRows}>
         <TodayBlock dateKey={dateKey} entries={entries} />
       </View>
     );
   }
   if (type === 'tomorrow') {
     return (
-      <View style={styles.item}>
+      <>
         <DayBlock dateKey={dateKey} entries={entries} />
         {isWeekEmpty && <EmptyWeekMessage />}
-      </View>
+      </>
     );
   }
   return (
-    <View style={styles.item}>
+    <>
       {hasWeekHeading && (
         <SectionHeading style={[styles.weekHeading, !isFirst && styles.belowRows]}>
           {formatWeekHeading(dateKey, display)}
         </SectionHeading>
       )}
       <DayRow dateKey={dateKey} entries={entries} defaultDetail={defaultDetail} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingHorizontal: 12 },
   belowRows: { paddingTop: 18 },
-  weekHeading: { paddingHorizontal: 18 },
+  weekHeading: { paddingHorizontal: 30 },
 });

@@ -13,12 +13,16 @@ import { addDays } from '../../util/time/dateKeys';
 import { listDateKeys } from '../../util/timeline/timelineDays';
 import { NO_WRITABLE_CALENDAR_MESSAGE } from '../events/useNewEvent';
 import Notice from '../ui/Notice';
+import BatchedScrollView, { BATCH_DISTANCE } from './BatchedScrollView';
 import EarlierButton from './EarlierButton';
 import TimelineItem from './TimelineItem';
 import useRowActions from './useRowActions';
 
 /** The list grows by this many days whenever its end comes near. */
 const PAGE_DAY_COUNT = 2 * SCROLL_RANGE_DAYS;
+
+/** FlashList keeps 60% of this distance drawn behind the scroll, which must cover one batch. */
+const DRAW_DISTANCE = BATCH_DISTANCE / 0.6;
 
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
@@ -59,7 +63,8 @@ export default function TimelineList({ startDateKey }) {
           ListHeaderComponent={
             startDateKey !== todayKey && <EarlierButton startDateKey={startDateKey} />
           }
-          drawDistance={250}
+          renderScrollComponent={BatchedScrollView}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={() => setDayCount((count) => count + PAGE_DAY_COUNT)}
           onEndReachedThreshold={2}
           onLoad={handleLoad}

@@ -9,7 +9,7 @@ import {
 import { DAYS_PER_WEEK } from '../time/units';
 
 const WEEKS_LOADED_BEHIND = 1;
-const WEEKS_LOADED_AHEAD = 2;
+const WEEKS_LOADED_AHEAD = 3;
 
 export function listDateKeys(startDateKey, dayCount) {
   const startDay = toEpochDay(startDateKey);

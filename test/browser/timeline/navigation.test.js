@@ -100,6 +100,7 @@ test('with 10,000 events, only the visible weeks and a margin are queried and mo
     '2027-01-18',
     '2027-01-25',
     '2027-02-01',
+    '2027-02-08',
   ]);
   expect(await page.getByTestId('event-row').count()).toBeLessThan(40);
 });

@@ -51,6 +51,7 @@ test('loads the first week and a margin around the visible weeks', () => {
     '2027-06-14',
     '2027-06-21',
     '2027-06-28',
+    '2027-07-05',
   ]);
 });
 
