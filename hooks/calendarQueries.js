@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK } from '../util/time/units';
 import groupEventsByDay from '../util/timeline/groupEventsByDay';
 
 /** Weeks that no screen shows are dropped beyond this count, oldest load first. */
-export const MAX_INACTIVE_WEEK_COUNT = 16;
+const MAX_INACTIVE_WEEK_COUNT = 16;
 
 export const queryKeys = {
   permission: ['permission'],

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useDisplay } from '../context/DisplayProvider';
 import { addMonths, countDaysBetween } from '../util/time/dateKeys';
 import { getDayAccessibilityLabel } from '../util/timeline/dayText';
@@ -15,7 +17,9 @@ export default function useMonthMarks(
 ) {
   const display = useDisplay();
   const calendarsById = useCalendarsById();
-  const { entriesByDate } = useWeeks(getMonthWeekKeys(monthStartKey, display.weekStart));
+  const weeks = useWeeks(getMonthWeekKeys(monthStartKey, display.weekStart));
+  // The sheet starts to open with the bare grid, and the dots follow in the background.
+  const entriesByDate = useDeferredValue(weeks.entriesByDate, {});
 
   function createMark(dateKey) {
     const entries = entriesByDate[dateKey];

@@ -3,8 +3,7 @@ import { Platform } from 'react-native';
 
 import ProximitySensor from '../modules/proximity-sensor';
 import { SAMPLE_INTERVAL_MS } from '../util/shake/createShakeDetector';
-
-const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND } from '../util/time/units';
 
 /**
  * @typedef {object} SensorService Each `subscribe` function returns its unsubscribe function.

@@ -4,13 +4,14 @@ import * as SystemUI from 'expo-system-ui';
 import { Linking, Platform } from 'react-native';
 
 import { getHttpsUrl, getMapsUrl } from '../util/calendar/locationUrls';
+import { MS_PER_SECOND } from '../util/time/units';
 
 /** iOS counts the time in a calshow: URL in seconds from this instant. */
 const APPLE_EPOCH_MS = Date.UTC(2001, 0, 1);
 
 function getCalendarUrl(instantMs) {
   return Platform.OS === 'ios'
-    ? `calshow:${Math.floor((instantMs - APPLE_EPOCH_MS) / 1000)}`
+    ? `calshow:${Math.floor((instantMs - APPLE_EPOCH_MS) / MS_PER_SECOND)}`
     : `content://com.android.calendar/time/${instantMs}`;
 }
 

@@ -33,6 +33,16 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
   const isExpanded = phase === 'expanded';
   const isBesideDate = variant === 'row' && !isLargeText;
 
+  const actions = listRowActions({
+    isEditable: event.readOnlyReason === null,
+    isExpanded,
+    canAddEvents,
+  });
+  const longPressProps = {
+    delayLongPress: LONG_PRESS_DELAY_MS,
+    onLongPress: () => startNewEvent(dateKey),
+  };
+
   function handlePress() {
     if (swipe.hasSwiped()) {
       return;
@@ -57,14 +67,13 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
 
         <Touchable
           aria-label={getEventAccessibilityLabel(event, calendar, display)}
-          accessibilityActions={listRowActions(event, { isExpanded, canAddEvents })}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             runRowAction(nativeEvent.actionName, event, rowKey)
           }
           unstable_pressDelay={PRESS_DELAY_MS}
-          delayLongPress={LONG_PRESS_DELAY_MS}
           onPress={handlePress}
-          onLongPress={() => startNewEvent(dateKey)}
+          {...longPressProps}
           style={styles.button}
         >
           <EventLine
@@ -76,7 +85,11 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
           />
         </Touchable>
         {hiddenCount > 0 ? (
-          <HiddenCountButton count={hiddenCount} onPress={() => setDayDetail(dateKey, 'list')} />
+          <HiddenCountButton
+            {...longPressProps}
+            count={hiddenCount}
+            onPress={() => setDayDetail(dateKey, 'list')}
+          />
         ) : (
           <IconButton
             label="Actions"
@@ -84,6 +97,7 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
             size={18}
             color="onBackgroundMuted"
             onPress={() => swipe.hasSwiped() || showRowMenu(event, rowKey)}
+            {...longPressProps}
             style={styles.menuButton}
           />
         )}
@@ -95,6 +109,7 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
             phase={phase}
             variant={variant}
             progress={swipe.progress}
+            longPressProps={longPressProps}
           />
         )}
       </View>

@@ -7,12 +7,12 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
 /** The "+2" of a day that shows only one of its events. */
-export default function HiddenCountButton({ count, onPress }) {
+export default function HiddenCountButton({ count, ...props }) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={`Show ${formatCount(count, 'more event')}`}
-      onPress={onPress}
+      {...props}
       style={styles.button}
     >
       <Text

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeProvider';
 import { RADIUS, withAlpha } from '../../util/theme/tokens';
 
-/** Stands in for the events of a day that has not loaded, so that it does not read as free. */
+/** The placeholder for the events of a day that has not loaded, so that it does not read as free. */
 export default function LoadingBar() {
   const { colors } = useTheme();
   return (

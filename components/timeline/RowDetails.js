@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -25,7 +25,7 @@ const EXPANSION_SPRING = { ...SPRING, overshootClamping: true };
 const LOCATION_HIT_SLOP = { top: 8, bottom: 6 };
 
 /** The part of an expanded row that rotates down from its first line as `progress` goes to 1. */
-export default function RowDetails({ rowKey, event, phase, variant, progress }) {
+export default function RowDetails({ rowKey, event, phase, variant, progress, longPressProps }) {
   const { colors } = useTheme();
   const openLocation = useOpenLocation();
   const contentHeight = useSharedValue(0);
@@ -70,7 +70,9 @@ export default function RowDetails({ rowKey, event, phase, variant, progress }) 
           onLayout={({ nativeEvent }) => contentHeight.set(nativeEvent.layout.height)}
           style={[styles.content, contentStyle]}
         >
-          <Pressable
+          <Touchable
+            role={undefined}
+            {...longPressProps}
             accessible={false}
             tabIndex={-1}
             onPress={() => collapseRow(rowKey)}
@@ -94,7 +96,7 @@ export default function RowDetails({ rowKey, event, phase, variant, progress }) 
             ) : (
               <RowDetail icon={MapPin} text="No location" />
             )}
-          </Pressable>
+          </Touchable>
         </Animated.View>
       </Animated.View>
     </>

@@ -9,8 +9,7 @@ import useFeedback from '../../hooks/useFeedback';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import useTimelineScroll from '../../hooks/useTimelineScroll';
 import { SCROLL_RANGE_DAYS, setVisibleDates } from '../../store/timelineStore';
-import { addDays } from '../../util/time/dateKeys';
-import { listDateKeys } from '../../util/timeline/timelineDays';
+import { createItemTypeGetter, listDateKeys } from '../../util/timeline/timelineDays';
 import { NO_WRITABLE_CALENDAR_MESSAGE } from '../events/useNewEvent';
 import Notice from '../ui/Notice';
 import BatchedScrollView, { BATCH_DISTANCE } from './BatchedScrollView';
@@ -38,8 +37,7 @@ function reportVisibleDates({ viewableItems }) {
 
 /** The endless list of days from `startDateKey`. */
 export default function TimelineList({ startDateKey }) {
-  const { todayKey } = useDisplay();
-  const tomorrowKey = addDays(todayKey, 1);
+  const display = useDisplay();
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
   const { listRef, viewportRef, handleLoad, scrollIntoView } = useTimelineScroll(startDateKey);
   const actions = useRowActions();
@@ -56,12 +54,10 @@ export default function TimelineList({ startDateKey }) {
           testID="timeline-list"
           data={listDateKeys(startDateKey, dayCount)}
           keyExtractor={getItemKey}
-          getItemType={(dateKey) =>
-            dateKey === todayKey || dateKey === tomorrowKey ? dateKey : 'row'
-          }
+          getItemType={createItemTypeGetter(startDateKey, display)}
           renderItem={renderItem}
           ListHeaderComponent={
-            startDateKey !== todayKey && <EarlierButton startDateKey={startDateKey} />
+            startDateKey !== display.todayKey && <EarlierButton startDateKey={startDateKey} />
           }
           renderScrollComponent={BatchedScrollView}
           drawDistance={DRAW_DISTANCE}

@@ -1,11 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
-import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import Copy from 'lucide-react-native/icons/copy';
-import Eye from 'lucide-react-native/icons/eye';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import { useSheets } from '../../context/SheetContext';
@@ -17,16 +10,6 @@ import useMoveEvent from '../events/useMoveEvent';
 import useNewEvent from '../events/useNewEvent';
 import MenuSheet from '../ui/MenuSheet';
 import listRowActions from './listRowActions';
-
-const ICONS_BY_LABEL = {
-  Peek: ChevronsUpDown,
-  'Close peek': ChevronsDownUp,
-  Edit: Pencil,
-  View: Eye,
-  'Move to…': CalendarArrowUp,
-  Duplicate: Copy,
-  Delete: Trash,
-};
 
 /** Returns the functions that carry out the actions of `listRowActions`, and `useNewEvent`. */
 export default function useRowActions() {
@@ -54,16 +37,15 @@ export default function useRowActions() {
   }
 
   async function showRowMenu(event, rowKey) {
-    const actions = listRowActions(event, { isExpanded: isRowExpanded(rowKey), canAddEvents });
+    const actions = listRowActions({
+      isEditable: event.readOnlyReason === null,
+      isExpanded: isRowExpanded(rowKey),
+      canAddEvents,
+    });
     const name = await showSheet(MenuSheet, {
       title: getEventTitle(event, MAX_HEADING_LENGTH),
       message: formatTiming(event.timing, display),
-      options: actions.map((action) => ({
-        value: action.name,
-        label: action.label,
-        icon: ICONS_BY_LABEL[action.label],
-        color: action.name === 'remove' ? 'error' : undefined,
-      })),
+      options: actions.map(({ name: value, ...option }) => ({ value, ...option })),
     });
     if (name) {
       runRowAction(name, event, rowKey);

@@ -8,6 +8,10 @@ const ALL_DAY_DAY_BEFORE_OFFSET = 9 * MINUTES_PER_HOUR - MINUTES_PER_DAY;
 const TIMED_OFFSETS = [0, -5, -15, -30, -60, TIMED_DAY_BEFORE_OFFSET];
 const ALL_DAY_OFFSETS = [0, ALL_DAY_DAY_BEFORE_OFFSET];
 
+export function getDayBeforeOffset(isAllDay) {
+  return isAllDay ? ALL_DAY_DAY_BEFORE_OFFSET : TIMED_DAY_BEFORE_OFFSET;
+}
+
 /** Returns null for no alarm, then the offsets on offer and `storedOffset`, latest first. */
 export function getAlarmChoices(isAllDay, storedOffset = null) {
   const offsets = new Set([...(isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS), storedOffset ?? 0]);
@@ -19,7 +23,7 @@ export function toAlarmChoice(offsetMinutes, isAllDay) {
   if (getAlarmChoices(isAllDay).includes(offsetMinutes)) {
     return offsetMinutes;
   }
-  return isAllDay ? ALL_DAY_DAY_BEFORE_OFFSET : TIMED_DAY_BEFORE_OFFSET;
+  return getDayBeforeOffset(isAllDay);
 }
 
 /** Returns the offsets of the relative `alarms`, nearest to the start first. */

@@ -26,10 +26,11 @@ export function getEventChanges(base, edits) {
     ([name, value]) => value !== source[name],
   );
   const alarm = {
-    fromOffsetMinutes: edits.replacedAlarmOffset,
+    fromOffsetMinutes: draft.replacedAlarmOffset,
     toOffsetMinutes: draft.alarmOffset,
   };
-  const hasAlarmChange = 'alarmOffset' in edits && alarm.fromOffsetMinutes !== draft.alarmOffset;
+  const canAlarmDiffer = 'alarmOffset' in edits || 'isAllDay' in edits;
+  const hasAlarmChange = canAlarmDiffer && alarm.fromOffsetMinutes !== draft.alarmOffset;
   return {
     ...Object.fromEntries(changedText),
     ...(draft.calendarId !== source.calendarId && { calendarId: draft.calendarId }),

@@ -34,13 +34,15 @@
  * @property {Omit<DraftFields, 'alarmOffset'>} fields
  *
  * @typedef {DraftFields & { timing: import('../calendar/types').Timing,
- *   maxDurationMinutes: number, otherAlarmOffsets: number[], otherAlarmCount: number }} Draft
+ *   maxDurationMinutes: number, replacedAlarmOffset: number | null, otherAlarmOffsets: number[],
+ *   otherAlarmCount: number }} Draft
  */
+import { getDurationMinutes, getFirstEpochDay, getLastEpochDay } from '../calendar/timing';
 import toPlainText from '../text/toPlainText';
 import { addDays, countDaysBetween } from '../time/dateKeys';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../time/units';
 import { getDateKey, getMinutesOfDay, toInstantMs } from '../time/zones';
-import { getRelativeOffsets, toAlarmChoice } from './alarms';
+import { getDayBeforeOffset, getRelativeOffsets, toAlarmChoice } from './alarms';
 import { getMaxDurationMinutes } from './limits';
 
 export const MORNING_START_MINUTES = 9 * MINUTES_PER_HOUR;
@@ -56,13 +58,16 @@ function getTimingFields(timing, timeZone) {
       dayCount: countDaysBetween(timing.startDateKey, timing.endDateKey),
     };
   }
-  const durationMinutes = Math.round((timing.endMs - timing.startMs) / MS_PER_MINUTE);
+  const durationMinutes = getDurationMinutes(timing);
+  const coveredDayCount =
+    getLastEpochDay(timing, timeZone) - getFirstEpochDay(timing, timeZone) + 1;
   return {
     isAllDay: false,
     dateKey: getDateKey(timing.startMs, timeZone),
     startMinutes: getMinutesOfDay(timing.startMs, timeZone),
     durationMinutes,
-    dayCount: Math.max(1, Math.ceil(durationMinutes / MINUTES_PER_DAY)),
+    // An evening that runs past midnight is still one day.
+    dayCount: durationMinutes < MINUTES_PER_DAY ? 1 : coveredDayCount,
   };
 }
 
@@ -107,13 +112,21 @@ function resolveTiming({ source: { timing }, timeZone }, edits, fields) {
   };
 }
 
-function getNearestAlarmOffset(source) {
+export function getNearestAlarmOffset(source) {
   return getRelativeOffsets(source.alarms)[0] ?? null;
+}
+
+/** A stored "1 day before" keeps its meaning across an all-day switch. Other offsets stay. */
+function getStoredAlarmOffset(source, isAllDay) {
+  const offset = getNearestAlarmOffset(source);
+  const isLocked = source.alarms.some((alarm) => alarm.type === 'location');
+  const isDayBefore = offset === getDayBeforeOffset(source.timing.isAllDay);
+  return isDayBefore && !isLocked ? getDayBeforeOffset(isAllDay) : offset;
 }
 
 function getUneditedAlarmOffset(source, isAllDay) {
   const defaultOffset = source.defaultAlarmOffsets?.[isAllDay ? 'allDay' : 'timed'];
-  return defaultOffset ?? getNearestAlarmOffset(source);
+  return defaultOffset ?? getStoredAlarmOffset(source, isAllDay);
 }
 
 function resolveAlarms(source, edits, isAllDay) {
@@ -127,7 +140,7 @@ function resolveAlarms(source, edits, isAllDay) {
     (offset) => offset !== replacedOffset && offset !== alarmOffset,
   );
   const otherAlarmCount = source.alarms.length - offsets.length + otherAlarmOffsets.length;
-  return { alarmOffset, otherAlarmOffsets, otherAlarmCount };
+  return { alarmOffset, replacedAlarmOffset: replacedOffset, otherAlarmOffsets, otherAlarmCount };
 }
 
 /** @returns {Draft} */

@@ -10,14 +10,13 @@
  *
  * @typedef {Span & { rule: string }} Series The first occurrence and its RRULE.
  */
-import { MS_PER_DAY } from '../time/units';
+import { MS_PER_DAY, MS_PER_SECOND } from '../time/units';
 import { fromWallClockMs } from '../time/zones';
 
 const DATE_TIME_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:T(\d\d)(\d\d)(\d\d)Z?)?$/;
 const DATE_LENGTH = 'YYYYMMDD'.length;
 
 /** The resolution of RFC 5545 times. */
-export const MS_PER_SECOND = 1000;
 
 /** Returns `{ FREQ: 'WEEKLY', COUNT: '5' }` for `FREQ=WEEKLY;COUNT=5;`. */
 export function parseRule(rule) {

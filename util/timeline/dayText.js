@@ -1,5 +1,6 @@
 /** The text of the Timeline's days and rows. */
 import { getEventTitle } from '../calendar/eventText';
+import { getDurationMinutes } from '../calendar/timing';
 import { addDays, countDaysBetween, getWeekStartKey } from '../time/dateKeys';
 import {
   formatCount,
@@ -8,7 +9,7 @@ import {
   formatLongDate,
   formatTime,
 } from '../time/format';
-import { DAYS_PER_WEEK, MS_PER_MINUTE } from '../time/units';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { getDateKey, getMinutesOfDay } from '../time/zones';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -17,7 +18,7 @@ const RELATIVE_WEEK_NAMES = { '-1': 'Last week', 0: 'This week', 1: 'Next week' 
 const MAX_STATUS_TITLE_LENGTH = 40;
 
 /** "Yesterday", "Today", "Tomorrow" or undefined. */
-export function getRelativeDayName(dateKey, todayKey) {
+function getRelativeDayName(dateKey, todayKey) {
   return RELATIVE_DAY_NAMES[countDaysBetween(todayKey, dateKey)];
 }
 
@@ -51,9 +52,8 @@ export function formatEntryTime({ event: { timing }, dayIndex, dayCount }, displ
   if (dayIndex === 0) {
     return formatTime(timing.startMs, display);
   }
-  const endsDuringDay =
-    dayIndex === dayCount - 1 && getMinutesOfDay(timing.endMs, display.timeZone) > 0;
-  return endsDuringDay
+  const isEndDay = dayIndex === dayCount - 1 && getMinutesOfDay(timing.endMs, display.timeZone) > 0;
+  return isEndDay
     ? `until ${formatTime(timing.endMs, display)}`
     : `Day ${dayIndex + 1} of ${dayCount}`;
 }
@@ -65,8 +65,9 @@ export function hasEnded({ timing }, nowMs) {
 function describeCurrentEvent(event, nowMs, display) {
   const { endMs } = event.timing;
   const title = getEventTitle(event, MAX_STATUS_TITLE_LENGTH);
-  const endsToday = getDateKey(endMs - 1, display.timeZone) === getDateKey(nowMs, display.timeZone);
-  return endsToday ? `Now: ${title}, until ${formatTime(endMs, display)}` : `Now: ${title}`;
+  const isEndingToday =
+    getDateKey(endMs - 1, display.timeZone) === getDateKey(nowMs, display.timeZone);
+  return isEndingToday ? `Now: ${title}, until ${formatTime(endMs, display)}` : `Now: ${title}`;
 }
 
 /** Returns the line below "Today", or null when today has no timed event. */
@@ -80,8 +81,8 @@ export function getStatusLine(entries, nowMs, display) {
   const next = remaining.find(({ event }) => event.timing.startMs > nowMs);
 
   // A conference that runs for days must not hide today's appointments.
-  const spansWholeDay = current && current.dayIndex > 0 && current.dayIndex < current.dayCount - 1;
-  if (next && (!current || spansWholeDay)) {
+  const isCurrentMultiDay = current && getDurationMinutes(current.event.timing) >= MINUTES_PER_DAY;
+  if (next && (!current || isCurrentMultiDay)) {
     const minutesUntilNext = Math.ceil((next.event.timing.startMs - nowMs) / MS_PER_MINUTE);
     const title = getEventTitle(next.event, MAX_STATUS_TITLE_LENGTH);
     return `${title} in ${formatDuration(minutesUntilNext)}`;

@@ -44,11 +44,26 @@ export function getDayLayout(dateKey, isFirst, { todayKey, weekStart }) {
   const weekKey = getWeekStartKey(dateKey, weekStart);
   const isCurrentWeek = weekKey <= todayKey && countDaysBetween(weekKey, todayKey) < DAYS_PER_WEEK;
   // When Tomorrow starts the next week, that week's heading goes above the day after it.
-  const startsWeek = dateKey === weekKey || (dayOffset === 2 && !isCurrentWeek);
+  const isWeekStart = dateKey === weekKey || (dayOffset === 2 && !isCurrentWeek);
   return {
     type: 'row',
     defaultDetail: isCurrentWeek ? 'list' : 'summary',
-    hasWeekHeading: isFirst || startsWeek,
+    hasWeekHeading: isFirst || isWeekStart,
+  };
+}
+
+/**
+ * Returns FlashList's `getItemType`. Days with a week heading are a type of their own, so that each
+ * type has one height and recycling moves no other item. It runs for every index on each layout.
+ */
+export function createItemTypeGetter(startDateKey, { todayKey, weekStart }) {
+  const todayIndex = countDaysBetween(startDateKey, todayKey);
+  const elapsedDayCount = countDaysBetween(getWeekStartKey(startDateKey, weekStart), startDateKey);
+  return (dateKey, index) => {
+    if (index === todayIndex || index === todayIndex + 1) {
+      return dateKey;
+    }
+    return (elapsedDayCount + index) % DAYS_PER_WEEK === 0 ? 'weekStart' : 'row';
   };
 }
 

@@ -1,4 +1,5 @@
 import normalizeForSearch from '../text/normalizeForSearch';
+import { padTwoDigits } from '../time/dateKeys';
 import { formatZoneCity } from '../time/format';
 import { MINUTES_PER_HOUR } from '../time/units';
 import { getOffsetMinutes } from '../time/zones';
@@ -69,7 +70,7 @@ function searchByOffset({ sign, hours, minutesPrefix }, nowMs) {
       return (
         (sign === '' || offsetMinutes === 0 || sign === (offsetMinutes < 0 ? '-' : '+')) &&
         Math.floor(absoluteMinutes / MINUTES_PER_HOUR) === hours &&
-        `${absoluteMinutes % MINUTES_PER_HOUR}`.padStart(2, '0').startsWith(minutesPrefix)
+        padTwoDigits(absoluteMinutes % MINUTES_PER_HOUR).startsWith(minutesPrefix)
       );
     });
 }

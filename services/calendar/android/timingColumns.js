@@ -1,10 +1,11 @@
 /** Reads and writes the time and recurrence columns of an `Events` row. */
-import { formatDateTime, MS_PER_SECOND, parseDateTime } from '../../../util/recurrence/ruleText';
+import { formatDateTime, parseDateTime } from '../../../util/recurrence/ruleText';
 import {
   DAYS_PER_WEEK,
   MINUTES_PER_HOUR,
   MS_PER_DAY,
   MS_PER_MINUTE,
+  MS_PER_SECOND,
 } from '../../../util/time/units';
 import { fromWallClockMs, isSupportedTimeZone } from '../../../util/time/zones';
 import { toSpan, toTiming } from '../timing';

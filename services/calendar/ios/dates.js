@@ -1,7 +1,6 @@
 /** EventKit runs an all-day event from midnight to 23:59:59 of its last day, on the device. */
-import { MS_PER_SECOND } from '../../../util/recurrence/ruleText';
 import { addDays } from '../../../util/time/dateKeys';
-import { MS_PER_DAY } from '../../../util/time/units';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../../util/time/units';
 import { getDateKey, toInstantMs } from '../../../util/time/zones';
 import { toTiming } from '../timing';
 

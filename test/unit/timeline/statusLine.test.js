@@ -34,8 +34,12 @@ test('has no line on a day with only all-day events', () => {
   ).toBeNull();
 });
 
-test('names the next event while a multi-day event runs', () => {
-  const fair = createTimedOccurrence('Fair', '2027-03-07T08:00Z', '2027-03-10T16:00Z');
+test.each([
+  ['first', '2027-03-08T08:00Z', '2027-03-10T16:00Z'],
+  ['middle', '2027-03-07T08:00Z', '2027-03-10T16:00Z'],
+  ['last', '2027-03-06T08:00Z', '2027-03-08T16:00Z'],
+])('names the next event on the %s day of a multi-day event', (_, startIso, endIso) => {
+  const fair = createTimedOccurrence('Fair', startIso, endIso);
   expect(getStatusAt('10:35', [fair, review])).toBe('Design review in 25 min');
 });
 
