@@ -1,6 +1,7 @@
 /** Real touch input through the DevTools protocol. A tap is Playwright's own `locator.tap()`. */
 
 const DRAG_STEP_COUNT = 12;
+const REST_FRAME_COUNT = 8;
 
 /** Waits until `locator` is still and receives touches, then returns its centre. */
 async function getCenter(locator) {
@@ -46,6 +47,8 @@ async function startTouch(page, ...points) {
 async function drag(locator, dx, dy = 0) {
   const touch = await startTouch(locator.page(), await getCenter(locator));
   await touch.moveBy(dx, dy);
+  // A release in motion starts a fling, during which Chromium ignores the next tap.
+  await touch.moveBy(0, 0, REST_FRAME_COUNT);
   await touch.release();
 }
 
