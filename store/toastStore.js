@@ -1,7 +1,18 @@
 import { create } from 'zustand';
 
-/** The heights of the toasts on screen by id, so that floating buttons can stay clear of them. */
-const useToastStore = create(() => ({ heightsById: {} }));
+/**
+ * `heightsById` lets floating buttons stay clear of the toasts on screen, and `isTabBarVisible` lets
+ * a toast stay clear of the tab bar.
+ */
+const useToastStore = create(() => ({ heightsById: {}, isTabBarVisible: false }));
+
+export function useIsTabBarVisible() {
+  return useToastStore((state) => state.isTabBarVisible);
+}
+
+export function setIsTabBarVisible(isTabBarVisible) {
+  useToastStore.setState({ isTabBarVisible });
+}
 
 /** Returns 0 when no toast is on screen. */
 export function useToastHeight() {

@@ -1,9 +1,10 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADIUS } from '../../util/theme/tokens';
+import { blockToasts } from './showToast';
 
 const DETENTS = ['auto'];
 const MAX_HEIGHT_RATIO = 0.85;
@@ -14,6 +15,8 @@ export default function Sheet({ Content, contentProps, onDismissed }) {
   const { height } = useWindowDimensions();
   const sheetRef = useRef(null);
   const outcome = useRef(null);
+  // A toast would cover the sheet's buttons.
+  useEffect(() => blockToasts(), []);
 
   function closeSheet(result) {
     if (outcome.current === null) {

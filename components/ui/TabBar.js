@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
+import { setIsTabBarVisible } from '../../store/toastStore';
 import { MAX_CONTENT_WIDTH, TAB_BAR_HEIGHT } from '../../util/theme/tokens';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -11,6 +14,11 @@ const MAX_LABEL_SCALE = 1.4;
 /** The `tabBar` of a bottom tab navigator. `icons` holds a lucide icon for each route name. */
 export default function TabBar({ state, navigation, insets, icons }) {
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    setIsTabBarVisible(isFocused);
+    return () => setIsTabBarVisible(false);
+  }, [isFocused]);
 
   function selectTab({ key, name }) {
     navigation.emit({ type: 'tabPress', target: key });

@@ -1,16 +1,18 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
+import { useIsTabBarVisible } from '../../store/toastStore';
 import { TAB_BAR_HEIGHT } from '../../util/theme/tokens';
 
-const TAB_BAR_GAP = 12;
+const BOTTOM_GAP = 12;
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const tabBarHeight = useIsTabBarVisible() ? TAB_BAR_HEIGHT : 0;
   return (
     <Toaster
       position="bottom-center"
-      offset={bottom + TAB_BAR_HEIGHT + TAB_BAR_GAP}
+      offset={bottom + tabBarHeight + BOTTOM_GAP}
       visibleToasts={1}
       swipeToDismissDirection="left"
     />

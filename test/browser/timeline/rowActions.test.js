@@ -5,6 +5,9 @@ const { getButton, getDay, getRow, getSheet, getToast } = require('../support/lo
 const { callControl, listStoredEvents, openApp } = require('../support/openApp');
 const { pressInSheet, runRowAction } = require('../support/timeline');
 
+/** Shorter than the 8 s after which an Undo toast hides by itself. */
+const TOAST_EXIT_TIMEOUT_MS = 4000;
+
 const dentist = createTimedEvent('Dentist', '2027-01-14T14:30+01:00', 45, {
   location: 'Room 4',
   notes: 'Bring the form',
@@ -37,6 +40,21 @@ test('Undo brings a deleted event back with its fields', async ({ page }) => {
   await expect(getRow(page, 'Dentist')).toBeVisible();
   const { id, ...fields } = dentist;
   expect(await listStoredEvents(page)).toMatchObject([fields]);
+});
+
+test('an Undo toast hides behind a sheet and the editor, and then returns', async ({ page }) => {
+  await openApp(page, { events: [dentist, pottery] });
+  await deleteDentist(page);
+  await getButton(page, 'Undo').waitFor();
+  await getButton(getRow(getDay(page, '2027-01-12'), 'Pottery'), 'Actions').tap();
+  await expect(getToast(page)).toBeHidden({ timeout: TOAST_EXIT_TIMEOUT_MS });
+  await pressInSheet(page, 'Edit');
+  await getButton(page, 'Save').waitFor();
+  await expect(getToast(page)).toBeHidden({ timeout: TOAST_EXIT_TIMEOUT_MS });
+
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Undo').tap();
+  await expect(getRow(page, 'Dentist')).toBeVisible();
 });
 
 test('a failed Undo can be tried again', async ({ page }) => {
