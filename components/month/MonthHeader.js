@@ -1,11 +1,10 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDisplay } from '../../context/DisplayProvider';
+import { useTheme } from '../../context/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
 import { formatDateKey } from '../../util/time/dateKeys';
 import IconButton from '../ui/IconButton';
@@ -15,24 +14,20 @@ import Touchable from '../ui/Touchable';
 
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 
-const MONTH_STEP = {
-  unit: 'month',
-  monthCount: 1,
-  previousIcon: ChevronLeft,
-  nextIcon: ChevronRight,
-};
-const YEAR_STEP = {
-  unit: 'year',
-  monthCount: 12,
-  previousIcon: ChevronsLeft,
-  nextIcon: ChevronsRight,
-};
+const MONTH_STEP = { unit: 'month', monthCount: 1 };
+const YEAR_STEP = { unit: 'year', monthCount: 12 };
 
-/** The month name, its arrows and the weekday row. A tap on the name makes the arrows step by year. */
-export default function MonthHeader({ title, monthStartKey, onShiftMonth }) {
+/** The month name, its arrows and the weekday row. While `isPickerOpen` the arrows step by year. */
+export default function MonthHeader({
+  title,
+  monthStartKey,
+  isPickerOpen,
+  onTogglePicker,
+  onShiftMonth,
+}) {
+  const { colors } = useTheme();
   const { weekStart } = useDisplay();
-  const [isYearStep, setIsYearStep] = useState(false);
-  const step = isYearStep ? YEAR_STEP : MONTH_STEP;
+  const step = isPickerOpen ? YEAR_STEP : MONTH_STEP;
   const initials = [...WEEKDAY_INITIALS.slice(weekStart), ...WEEKDAY_INITIALS.slice(0, weekStart)];
 
   return (
@@ -40,31 +35,32 @@ export default function MonthHeader({ title, monthStartKey, onShiftMonth }) {
       {title && <SectionHeading style={styles.title}>{title}</SectionHeading>}
       <View style={styles.row}>
         <Touchable
-          accessibilityHint="Switches the arrows between months and years"
-          onPress={() => setIsYearStep(!isYearStep)}
+          accessibilityHint="Picks a month and year"
+          aria-expanded={isPickerOpen}
+          onPress={onTogglePicker}
           style={styles.month}
         >
-          <Text variant="subtitle" aria-live="polite">
-            {formatDateKey(monthStartKey, 'MMMM ')}
-            <Text variant="subtitle" color={isYearStep ? 'primary' : 'onBackground'}>
-              {formatDateKey(monthStartKey, 'YYYY')}
-            </Text>
+          <Text variant="subtitle" aria-live="polite" style={styles.monthName}>
+            {formatDateKey(monthStartKey, 'MMMM YYYY')}
           </Text>
+          <View style={isPickerOpen && styles.flipped}>
+            <ChevronDown size={18} color={colors.onBackground} />
+          </View>
         </Touchable>
         <IconButton
           label={`Previous ${step.unit}`}
-          icon={step.previousIcon}
+          icon={ChevronLeft}
           size={24}
           onPress={() => onShiftMonth(-step.monthCount)}
         />
         <IconButton
           label={`Next ${step.unit}`}
-          icon={step.nextIcon}
+          icon={ChevronRight}
           size={24}
           onPress={() => onShiftMonth(step.monthCount)}
         />
       </View>
-      <View aria-hidden style={styles.weekdays}>
+      <View aria-hidden style={[styles.weekdays, isPickerOpen && styles.hidden]}>
         {initials.map((initial, index) => (
           <Text
             key={index}
@@ -87,10 +83,15 @@ const styles = StyleSheet.create({
   month: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 10,
     borderRadius: RADIUS.control,
   },
+  monthName: { flexShrink: 1 },
+  flipped: { transform: [{ rotate: '180deg' }] },
+  hidden: { opacity: 0 },
   weekdays: { flexDirection: 'row', paddingHorizontal: 6, paddingTop: 2, paddingBottom: 8 },
   weekday: { flex: 1, textAlign: 'center' },
 });

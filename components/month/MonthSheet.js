@@ -9,8 +9,10 @@ import { useDisplay } from '../../context/DisplayProvider';
 import useMonthMarks from '../../hooks/useMonthMarks';
 import { SPRING } from '../../util/theme/tokens';
 import { addMonths, getMonthStartKey } from '../../util/time/dateKeys';
+import getMonthWeekKeys from '../../util/timeline/getMonthWeekKeys';
 import MonthDay, { DAY_HEIGHT } from './MonthDay';
 import MonthHeader from './MonthHeader';
+import MonthPicker from './MonthPicker';
 
 const SWIPE_DISTANCE = 48;
 const SLIDE_DISTANCE = 60;
@@ -18,7 +20,11 @@ const SLIDE_DISTANCE = 60;
 /** Room for six weeks keeps the sheet's height, and so its arrows, still between months. */
 const GRID_HEIGHT = 6 * DAY_HEIGHT;
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+/** Spreads `weekCount` rows over `GRID_HEIGHT`. */
+function createCalendarTheme(weekCount) {
+  const weekVerticalMargin = Math.floor((GRID_HEIGHT / weekCount - DAY_HEIGHT) / 2);
+  return { calendarBackground: 'transparent', weekVerticalMargin };
+}
 
 const EmptyHeader = () => null;
 
@@ -41,6 +47,7 @@ export default function MonthSheet({
 }) {
   const { todayKey, weekStart } = useDisplay();
   const [monthStartKey, setMonthStartKey] = useState(getMonthStartKey(selectedDateKey ?? todayKey));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const marks = useMonthMarks(monthStartKey, { selectedDateKey, minDateKey, longPressLabel });
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
@@ -54,7 +61,13 @@ export default function MonthSheet({
     offsetX.set(withSpring(0, SPRING));
   }
 
+  function pickMonth(dateKey) {
+    setMonthStartKey(dateKey);
+    setIsPickerOpen(false);
+  }
+
   const swipe = Gesture.Pan()
+    .enabled(!isPickerOpen)
     .activeOffsetX([-12, 12])
     .failOffsetY([-12, 12])
     .onUpdate(({ translationX }) => offsetX.set(translationX / 2))
@@ -68,23 +81,35 @@ export default function MonthSheet({
   return (
     // On Android a sheet is outside the app's gesture root.
     <GestureHandlerRootView style={styles.root}>
-      <MonthHeader title={title} monthStartKey={monthStartKey} onShiftMonth={shiftMonth} />
+      <MonthHeader
+        title={title}
+        monthStartKey={monthStartKey}
+        isPickerOpen={isPickerOpen}
+        onTogglePicker={() => setIsPickerOpen(!isPickerOpen)}
+        onShiftMonth={shiftMonth}
+      />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View testID="month-grid" style={[styles.grid, slideStyle]}>
-          <Calendar
-            key={monthStartKey}
-            current={monthStartKey}
-            firstDay={weekStart}
-            hideExtraDays
-            disableMonthChange
-            markedDates={marks}
-            customHeader={EmptyHeader}
-            dayComponent={MonthDay}
-            theme={CALENDAR_THEME}
-            style={styles.calendar}
-            onDayPress={({ dateString }) => onClose({ dateKey: dateString, isLongPress: false })}
-            onDayLongPress={({ dateString }) => onClose({ dateKey: dateString, isLongPress: true })}
-          />
+          {isPickerOpen ? (
+            <MonthPicker monthStartKey={monthStartKey} onPick={pickMonth} />
+          ) : (
+            <Calendar
+              key={monthStartKey}
+              current={monthStartKey}
+              firstDay={weekStart}
+              hideExtraDays
+              disableMonthChange
+              markedDates={marks}
+              customHeader={EmptyHeader}
+              dayComponent={MonthDay}
+              theme={createCalendarTheme(getMonthWeekKeys(monthStartKey, weekStart).length)}
+              style={styles.calendar}
+              onDayPress={({ dateString }) => onClose({ dateKey: dateString, isLongPress: false })}
+              onDayLongPress={({ dateString }) =>
+                onClose({ dateKey: dateString, isLongPress: true })
+              }
+            />
+          )}
         </Animated.View>
       </GestureDetector>
       {Footer && <Footer onClose={onClose} />}

@@ -6,7 +6,7 @@ const { callControl, openApp } = require('../support/openApp');
 const { jumpToDate, scrollTimeline } = require('../support/timeline');
 const { drag, longPress, startTouch } = require('../support/touch');
 
-const TEN_YEARS_AHEAD = ['January 2027', ...Array(10).fill('Next year')];
+const TEN_YEARS_AHEAD = ['January 2027', ...Array(10).fill('Next year'), 'Show January'];
 
 async function swipeListUp(page) {
   const touch = await startTouch(page, { x: 80, y: 740 });
@@ -35,7 +35,7 @@ test('jumps to a date ten years ahead and back', async ({ page }) => {
 
 test('a jump does not load the weeks between', async ({ page }) => {
   await openApp(page);
-  await jumpToDate(page, '2028-01-20', ['January 2027', 'Next year']);
+  await jumpToDate(page, '2028-01-20', ['January 2027', 'Next year', 'Show January']);
   await expect(getDay(page, '2028-01-20')).toBeInViewport();
   const queries = await callControl(page, 'getQueryLog');
   expect(
