@@ -1,7 +1,7 @@
 import { useCalendars } from '../../hooks/useCalendars';
 import { getTargetCalendars } from '../../util/draft/targetCalendars';
 import getErrorMessage from '../../util/calendar/getErrorMessage';
-import Notice from './Notice';
+import Notice from '../ui/Notice';
 
 /** Says why a new event has no calendar. */
 export default function NoCalendarNotice() {
@@ -10,7 +10,8 @@ export default function NoCalendarNotice() {
     return (
       error && (
         <Notice
-          text={getErrorMessage(error, 'load')}
+          isFlush
+          message={getErrorMessage(error, 'load')}
           actionLabel="Try again"
           onAction={() => refetch()}
         />
@@ -18,8 +19,11 @@ export default function NoCalendarNotice() {
     );
   }
   return getTargetCalendars(calendars).length === 0 ? (
-    <Notice text="No calendar accepts new events." />
+    <Notice isFlush message="No calendar accepts new events." />
   ) : (
-    <Notice text="The calendars that accept new events are hidden. Pick one below to save this event." />
+    <Notice
+      isFlush
+      message="The calendars that accept new events are hidden. Pick one below to save this event."
+    />
   );
 }

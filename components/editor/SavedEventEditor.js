@@ -1,8 +1,8 @@
 import useEventDetails from '../../hooks/useEventDetails';
 import { createPlaceholderDetails } from '../../util/draft/sources';
+import Notice from '../ui/Notice';
 import EventCard from './EventCard';
 import EventForm from './EventForm';
-import Notice from './Notice';
 
 /** Follows the stored event, so that outside changes show wherever the user has made none. */
 export default function SavedEventEditor({ event }) {
@@ -11,11 +11,12 @@ export default function SavedEventEditor({ event }) {
 
   let notice = null;
   if (error?.code === 'notFound') {
-    notice = <Notice text="This event was deleted or moved in another app." />;
+    notice = <Notice isFlush message="This event was deleted or moved in another app." />;
   } else if (error && !data) {
     notice = (
       <Notice
-        text="Couldn’t read this event’s alarm and repeat."
+        isFlush
+        message="Couldn’t read this event’s alarm and repeat."
         actionLabel="Try again"
         onAction={() => refetch()}
       />

@@ -6,11 +6,18 @@ import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A problem that lasts, shown above content that is still usable. */
-export default function Notice({ message, actionLabel, onAction }) {
+/**
+ * A problem that lasts, shown above content that is still usable.
+ *
+ * @param {boolean} [props.isFlush] Drops the side margins, for a parent that has its own padding.
+ */
+export default function Notice({ message, actionLabel, onAction, isFlush }) {
   const { colors } = useTheme();
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: colors.surfaceVariant }]}>
+    <View
+      role="alert"
+      style={[styles.notice, isFlush && styles.flush, { backgroundColor: colors.surfaceVariant }]}
+    >
       <CircleAlert size={18} color={colors.onBackground} />
       <Text variant="label" weight="semibold" style={styles.message}>
         {message}
@@ -36,6 +43,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.control,
   },
+  flush: { marginHorizontal: 0 },
   message: { flex: 1, paddingVertical: 12 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
