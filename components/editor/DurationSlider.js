@@ -55,7 +55,11 @@ export default function DurationSlider({
       <View
         {...getAdjustableProps('Duration', durationText, onStep)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.track, { backgroundColor: colors.surface }]}
+        style={[
+          styles.track,
+          width === 0 && styles.unmeasured,
+          { backgroundColor: colors.surface },
+        ]}
       >
         <Animated.View style={[styles.bar, { backgroundColor: colors.primary }, barStyle]} />
         {hasLabel && (
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: BAR_RADIUS,
     cursor: 'pointer',
   },
+  unmeasured: { opacity: 0 },
   bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: BAR_RADIUS },
   handle: {
     position: 'absolute',

@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
@@ -10,8 +10,15 @@ import RollingDigits, { READOUT_TEXT_PROPS, READOUT_TEXT_STYLE } from './Rolling
 /** The hour or the minute of the start, as a button that shows that unit on the dial. */
 export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
   const { colors } = useTheme();
-  // A rolling digit is ten text views, so the digits roll in after the editor's first frame.
+  // A rolling digit is ten text views, so the digits mount after the editor's first frame.
   const isPastFirstFrame = useDeferredValue(true, false);
+  // They also roll up from zero on mount, so plain text stands in until `digits` first changes.
+  const [initialDigits] = useState(digits);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && digits !== initialDigits) {
+    setHasChanged(true);
+  }
+
   return (
     <Touchable
       aria-label={`${label} ${digits}`}
@@ -19,14 +26,19 @@ export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
       onPress={onPress}
       style={styles.segment}
     >
-      <Text aria-hidden {...READOUT_TEXT_PROPS} style={[READOUT_TEXT_STYLE, styles.spacer]}>
+      <Text
+        aria-hidden
+        {...READOUT_TEXT_PROPS}
+        color={isSelected ? 'primary' : 'onBackground'}
+        style={[READOUT_TEXT_STYLE, styles.digits, hasChanged && styles.hidden]}
+      >
         {digits}
       </Text>
       {isPastFirstFrame && (
-        <>
+        <View style={[StyleSheet.absoluteFill, !hasChanged && styles.hidden]}>
           <RollingDigits digits={digits} color={colors.onBackground} isVisible={!isSelected} />
           <RollingDigits digits={digits} color={colors.primary} isVisible={isSelected} />
-        </>
+        </View>
       )}
     </Touchable>
   );
@@ -34,5 +46,6 @@ export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   segment: { minWidth: MIN_TOUCH_SIZE, borderRadius: RADIUS.tile },
-  spacer: { paddingLeft: 2, opacity: 0 },
+  digits: { paddingLeft: 2, textAlign: 'right' },
+  hidden: { opacity: 0 },
 });

@@ -66,7 +66,7 @@ export default function StartTimeSlider({
       <View
         {...getAdjustableProps('Start time', formatMinutesOfDay(startMinutes, display), onStep)}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-        style={styles.slider}
+        style={[styles.slider, trackWidth === 0 && styles.unmeasured]}
       >
         <View style={[styles.track, { backgroundColor: colors.surface }]}>
           <Animated.View style={scrollStyle}>
@@ -95,6 +95,7 @@ export default function StartTimeSlider({
 
 const styles = StyleSheet.create({
   slider: { overflow: 'hidden', cursor: 'pointer' },
+  unmeasured: { opacity: 0 },
   track: { height: 36, marginVertical: 4, borderRadius: RADIUS.tile, overflow: 'hidden' },
   event: { position: 'absolute', top: 4, bottom: 4, borderRadius: 8 },
   handle: {
