@@ -17,7 +17,7 @@ export default function ErrorFallback({ onRetry }) {
       <MessageView
         areEyesClosed
         title="Something went wrong"
-        message="Daylark couldn’t show this screen. Your saved events are safe in your phone’s calendar."
+        message="Daylark couldn’t show this screen. Your saved events are safe."
         actionLabel="Try again"
         onAction={retryWithoutCache}
       />

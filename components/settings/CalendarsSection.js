@@ -4,7 +4,7 @@ import { useTheme } from '../../context/ThemeProvider';
 import { useCalendars } from '../../hooks/useCalendars';
 import groupCalendarsByAccount from '../../util/calendar/groupCalendarsByAccount';
 import DetailRow from '../ui/DetailRow';
-import Text from '../ui/Text';
+import GroupLabel from '../ui/GroupLabel';
 import CalendarRow from './CalendarRow';
 import SettingsSection from './SettingsSection';
 
@@ -36,15 +36,7 @@ export default function CalendarsSection() {
       )}
       {groupCalendarsByAccount(calendars ?? []).map((account) => (
         <View key={account.sourceName}>
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="onBackgroundMuted"
-            role="heading"
-            style={styles.account}
-          >
-            {account.sourceName}
-          </Text>
+          <GroupLabel>{account.sourceName}</GroupLabel>
           {account.calendars.map((calendar) => (
             <CalendarRow key={calendar.id} calendar={calendar} />
           ))}
@@ -56,5 +48,4 @@ export default function CalendarsSection() {
 
 const styles = StyleSheet.create({
   spinner: { padding: 16 },
-  account: { marginBottom: -4, paddingHorizontal: 14, paddingTop: 12 },
 });

@@ -20,7 +20,7 @@ const GESTURES = [
   {
     icon: Clock,
     label: 'Hold with two fingers',
-    description: 'At the top of the Timeline, this shows the time.',
+    description: 'On the Timeline’s top bar, shows the time.',
   },
 ];
 

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import ColorDot from './ColorDot';
 import IconTile from './IconTile';
 import Text from './Text';
@@ -9,7 +10,8 @@ import Touchable from './Touchable';
 
 /**
  * A row of a RowGroup: an icon tile or colour dot, a label and a value or control. With `onPress`
- * the whole row is a button. The value wraps below the label when both do not fit.
+ * the whole row is a button. The value wraps below the label when both do not fit. At large text
+ * the icon gives its width to the label.
  *
  * @param {string} [props.description] A muted line below the label.
  * @param {string} [props.value] Muted text at the end.
@@ -31,10 +33,12 @@ export default function DetailRow({
   ...props
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const hasTile = Boolean(dotColor || (icon && !isLargeText));
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} {...props} style={styles.row}>
-      {(icon || dotColor) && <IconTile icon={icon} color={color} dotColor={dotColor} />}
+      {hasTile && <IconTile icon={icon} color={color} dotColor={dotColor} />}
       <View style={styles.content}>
         <View style={styles.labels}>
           <Text weight="semibold" color={color}>
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  labels: { flexShrink: 1, gap: 1 },
+  labels: { flexShrink: 1, gap: 1, paddingVertical: 3 },
   value: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   valueText: { flexShrink: 1 },
   chevron: { marginLeft: -10, marginRight: -4 },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import DetailRow from './DetailRow';
-import SectionHeading from './SectionHeading';
+import GroupLabel from './GroupLabel';
 import SheetHeader from './SheetHeader';
 
 /**
@@ -22,7 +22,7 @@ export default function MenuSheet({ title, message, options, selectedValue, onCl
       <View role={isRadioGroup ? 'radiogroup' : undefined} style={styles.options}>
         {options.map(({ value, heading, detail, ...rowProps }) => (
           <View key={`${rowProps.label}-${value}`}>
-            {heading && <SectionHeading style={styles.heading}>{heading}</SectionHeading>}
+            {heading && <GroupLabel>{heading}</GroupLabel>}
             <DetailRow
               {...rowProps}
               {...(isRadioGroup && { role: 'radio', 'aria-checked': value === selectedValue })}
@@ -41,5 +41,4 @@ export default function MenuSheet({ title, message, options, selectedValue, onCl
 
 const styles = StyleSheet.create({
   options: { paddingHorizontal: 6 },
-  heading: { paddingTop: 12, paddingBottom: 2 },
 });

@@ -6,8 +6,12 @@ import { withAlpha } from '../../util/theme/tokens';
 
 const HAS_RIPPLE = Platform.OS === 'android';
 
-/** A Pressable with the platform's pressed state. The ripple is clipped to the border radius. */
-export default function Touchable({ style, onLongPress, ...props }) {
+/**
+ * A Pressable with the platform's pressed state. The ripple is clipped to the border radius.
+ *
+ * @param {number} [props.pressedOpacity] Used where there is no ripple. Raise it for a large area.
+ */
+export default function Touchable({ style, pressedOpacity = 0.55, onLongPress, ...props }) {
   const { colors } = useTheme();
   const hasLongPressed = useRef(false);
 
@@ -33,12 +37,14 @@ export default function Touchable({ style, onLongPress, ...props }) {
       android_ripple={{ color: withAlpha(colors.onBackground, 0.14), foreground: true }}
       {...longPressProps}
       {...props}
-      style={({ pressed }) => [HAS_RIPPLE ? styles.clipped : pressed && styles.pressed, style]}
+      style={({ pressed }) => [
+        HAS_RIPPLE ? styles.clipped : pressed && { opacity: pressedOpacity },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },
-  pressed: { opacity: 0.55 },
 });

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../components/ui/Button';
 import Mascot from '../../components/ui/Mascot';
@@ -9,6 +9,12 @@ import { useServices } from '../../context/ServicesProvider';
 import { useTheme } from '../../context/ThemeProvider';
 import { usePermissionStatus, useRequestPermission } from '../../hooks/usePermission';
 import { useSetting } from '../../store/settingsStore';
+import { RADIUS } from '../../util/theme/tokens';
+
+/** The circle shrinks with the window, so that the button fits on a small phone. */
+const CIRCLE_HEIGHT_RATIO = 0.25;
+const MAX_CIRCLE_SIZE = 210;
+const MASCOT_CIRCLE_RATIO = 0.72;
 
 const REQUEST_TEXT = {
   title: 'Your week,\nat a glance',
@@ -17,8 +23,7 @@ const REQUEST_TEXT = {
 
 const DENIED_TEXT = {
   title: 'Calendar access\nis off',
-  message:
-    'Daylark can’t show your week without it. In Settings, give Daylark full access to your calendars.',
+  message: 'To see your week, open Settings and give Daylark full access to your calendars.',
 };
 
 export default function PermissionScreen() {
@@ -28,13 +33,20 @@ export default function PermissionScreen() {
   const hasAsked = useSetting('permissionAsked');
   const request = useRequestPermission();
   const { title, message } = isDenied ? DENIED_TEXT : REQUEST_TEXT;
+  const { height } = useWindowDimensions();
+  const circleSize = Math.min(height * CIRCLE_HEIGHT_RATIO, MAX_CIRCLE_SIZE);
 
   return (
     <Screen edges={['top', 'bottom']}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
-          <View style={[styles.mascotCircle, { backgroundColor: colors.primaryContainer }]}>
-            <Mascot size={150} areEyesClosed={isDenied} />
+          <View
+            style={[
+              styles.mascotCircle,
+              { width: circleSize, height: circleSize, backgroundColor: colors.primaryContainer },
+            ]}
+          >
+            <Mascot size={circleSize * MASCOT_CIRCLE_RATIO} areEyesClosed={isDenied} />
           </View>
           <Text variant="hero" role="heading" style={styles.centered}>
             {title}
@@ -78,9 +90,7 @@ const styles = StyleSheet.create({
     paddingBottom: 36,
   },
   mascotCircle: {
-    width: 210,
-    height: 210,
-    borderRadius: 105,
+    borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: 14,
