@@ -9,9 +9,7 @@ export default function TextFieldRow({ icon, error, ...inputProps }) {
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.tile}>
-          <IconTile icon={icon} />
-        </View>
+        <IconTile icon={icon} style={styles.tile} />
         <WrappingTextInput {...inputProps} style={styles.input} />
       </View>
       {error && <InlineMessage isError text={error} style={styles.error} />}
@@ -22,7 +20,7 @@ export default function TextFieldRow({ icon, error, ...inputProps }) {
 const styles = StyleSheet.create({
   container: { paddingHorizontal: 14 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  tile: { paddingVertical: 10 },
+  tile: { marginVertical: 10 },
   input: { flex: 1, maxHeight: 220, paddingTop: 17, paddingBottom: 17 },
   error: { marginBottom: 12 },
 });

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
-import useIsLargeText from '../../hooks/useIsLargeText';
 import ColorDot from './ColorDot';
 import IconTile from './IconTile';
 import Text from './Text';
@@ -10,8 +9,7 @@ import Touchable from './Touchable';
 
 /**
  * A row of a RowGroup: an icon tile or colour dot, a label and a value or control. With `onPress`
- * the whole row is a button. The value wraps below the label when both do not fit. At large text
- * the icon gives its width to the label.
+ * the whole row is a button. The value wraps below the label when both do not fit.
  *
  * @param {string} [props.description] A muted line below the label.
  * @param {string} [props.value] Muted text at the end.
@@ -33,12 +31,10 @@ export default function DetailRow({
   ...props
 }) {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
-  const hasTile = Boolean(dotColor || (icon && !isLargeText));
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} {...props} style={styles.row}>
-      {hasTile && <IconTile icon={icon} color={color} dotColor={dotColor} />}
+      {(icon || dotColor) && <IconTile icon={icon} color={color} dotColor={dotColor} />}
       <View style={styles.content}>
         <View style={styles.labels}>
           <Text weight="semibold" color={color}>
