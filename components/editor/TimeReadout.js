@@ -31,7 +31,7 @@ export default function TimeReadout({ dateKey, startMinutes, endMs, unit, onUnit
           isSelected={unit === 'hour'}
           onPress={() => onUnitChange('hour')}
         />
-        <Text aria-hidden {...READOUT_TEXT_PROPS} style={READOUT_TEXT_STYLE}>
+        <Text aria-hidden {...READOUT_TEXT_PROPS} style={[READOUT_TEXT_STYLE, styles.colon]}>
           :
         </Text>
         <ReadoutSegment
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   readout: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', columnGap: 8 },
   stacked: { flexDirection: 'column', alignItems: 'center' },
   start: { flexDirection: 'row', alignItems: 'flex-end' },
+  colon: { marginLeft: 2, marginRight: -2 },
   period: { marginLeft: 4, marginBottom: 6, lineHeight: 22 },
   end: { alignItems: 'flex-end', marginBottom: 6 },
   stackedEnd: { flexDirection: 'column-reverse', alignItems: 'center' },
