@@ -15,7 +15,7 @@ export default function ErrorFallback({ onRetry }) {
   return (
     <Screen edges={['top', 'bottom']}>
       <MessageView
-        areEyesClosed
+        hasClosedEyes
         title="Something went wrong"
         message="Daylark couldn’t show this screen. Your saved events are safe."
         actionLabel="Try again"

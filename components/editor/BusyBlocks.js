@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import { useCalendarsById } from '../../hooks/useCalendars';
-import { STRIP_START_MINUTES } from '../../util/draft/sliderGeometry';
+import { TRACK_START_MINUTES } from '../../util/draft/sliderGeometry';
 
 /** Keeps back-to-back events apart. */
 const BLOCK_GAP = 1;
 
-/** The day's other events on the day strip, each in a pale shade of its calendar's colour. */
+/** The day's other events on the start time slider, each in a pale shade of its calendar's colour. */
 export default function BusyBlocks({ periods, pointsPerMinute }) {
   const { colors } = useTheme();
   const calendarsById = useCalendarsById();
@@ -18,7 +18,7 @@ export default function BusyBlocks({ periods, pointsPerMinute }) {
       style={[
         styles.block,
         {
-          left: (startMinutes - STRIP_START_MINUTES) * pointsPerMinute,
+          left: (startMinutes - TRACK_START_MINUTES) * pointsPerMinute,
           width: Math.max(BLOCK_GAP, (endMinutes - startMinutes) * pointsPerMinute - BLOCK_GAP),
           backgroundColor: calendarsById.get(calendarId)?.color ?? colors.onBackgroundMuted,
         },

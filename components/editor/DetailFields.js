@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TextIcon from 'lucide-react-native/icons/text-align-start';
 
 import { useServices } from '../../context/ServicesProvider';
-import { getRelativeOffsets } from '../../util/draft/alarms';
+import { getStoredAlarmOffset } from '../../util/draft/draft';
 import { MAX_DISPLAYED_NOTES_LENGTH } from '../../util/draft/limits';
 import DetailRow from '../ui/DetailRow';
 import RowGroup from '../ui/RowGroup';
@@ -40,7 +40,7 @@ export default function DetailFields({
       {isLoaded ? (
         <AlarmRow
           alarmOffset={draft.alarmOffset}
-          storedOffset={getRelativeOffsets(alarms)[0] ?? null}
+          storedOffset={getStoredAlarmOffset(base.source, draft.isAllDay)}
           otherAlarmCount={draft.otherAlarmCount}
           isAllDay={draft.isAllDay}
           isLocked={alarms.some((alarm) => alarm.type === 'location')}
@@ -52,6 +52,8 @@ export default function DetailFields({
       {isLoaded ? (
         <RepeatRow
           repeat={repeat}
+          storedRepeat={base.source.repeat}
+          dateKey={draft.dateKey}
           hasUnknownRule={Boolean(editedEvent?.seriesId) && !base.source.repeat}
           onEdit={onEdit}
         />
@@ -73,7 +75,7 @@ export default function DetailFields({
           icon={TextIcon}
           label="Notes"
           placeholder="Add notes"
-          allowsLineBreaks
+          canBreakLines
           value={draft.notes}
           onChangeText={(notes) => onEdit({ notes })}
         />

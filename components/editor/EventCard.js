@@ -18,7 +18,7 @@ import EditorHeader from './EditorHeader';
 import EventSummary from './EventSummary';
 import InlineMessage from './InlineMessage';
 import NotesText from './NotesText';
-import useCloseEditor from './useCloseEditor';
+import useCloseScreen from '../../hooks/useCloseScreen';
 
 /** Keyed by `readOnlyReason`. */
 const READ_ONLY_MESSAGES = {
@@ -32,7 +32,7 @@ const BOTTOM_PADDING = 24;
 export default function EventCard({ details, notice }) {
   const insets = useSafeAreaInsets();
   const display = useDisplay();
-  const closeEditor = useCloseEditor();
+  const closeEditor = useCloseScreen();
   const openLocation = useOpenLocation();
   const values = resolveDraft(createDraftBase(details, display.timeZone), {});
   const { location, notes } = values;

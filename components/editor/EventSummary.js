@@ -5,6 +5,7 @@ import { useTheme } from '../../context/ThemeProvider';
 import { useCalendarsById } from '../../hooks/useCalendars';
 import { formatEventDuration, formatTiming, getEventTitle } from '../../util/calendar/eventText';
 import { RADIUS } from '../../util/theme/tokens';
+import { countDaysBetween } from '../../util/time/dateKeys';
 import ColorDot from '../ui/ColorDot';
 import Text from '../ui/Text';
 
@@ -15,10 +16,12 @@ export default function EventSummary({ event }) {
   const { colors } = useTheme();
   const display = useDisplay();
   const calendar = useCalendarsById().get(event.calendarId);
-  const durationText = formatEventDuration(event.timing);
-  const timingText = formatTiming(event.timing, display);
+  const { timing } = event;
+  const durationText = formatEventDuration(timing);
+  const timingText = formatTiming(timing, display);
   // The timing of a one-day event already reads "all day".
-  const hasDuration = !timingText.endsWith(durationText.toLowerCase());
+  const hasDuration =
+    !timing.isAllDay || countDaysBetween(timing.startDateKey, timing.endDateKey) > 1;
   return (
     <View style={[styles.summary, { backgroundColor: colors.primaryContainer }]}>
       {calendar && (

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import Text from '../ui/Text';
 
 /** A line of text beside the control that it is about. An error is announced when it changes. */
@@ -10,11 +10,7 @@ export default function InlineMessage({ icon: Icon = CircleAlert, text, isError,
   const { colors } = useTheme();
   const color = isError ? 'error' : 'onBackgroundMuted';
 
-  useEffect(() => {
-    if (isError) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [isError, text]);
+  useAnnouncement(isError && text);
 
   return (
     <View style={[styles.message, style]}>

@@ -1,5 +1,5 @@
 import { useCalendars } from '../../hooks/useCalendars';
-import { getTargetCalendars } from '../../util/draft/targetCalendars';
+import { getTargetCalendars, NO_TARGET_CALENDAR_MESSAGE } from '../../util/draft/targetCalendars';
 import getErrorMessage from '../../util/calendar/getErrorMessage';
 import Notice from '../ui/Notice';
 
@@ -19,7 +19,7 @@ export default function NoCalendarNotice() {
     );
   }
   return getTargetCalendars(calendars).length === 0 ? (
-    <Notice isFlush message="No calendar accepts new events." />
+    <Notice isFlush message={NO_TARGET_CALENDAR_MESSAGE} />
   ) : (
     <Notice
       isFlush

@@ -12,7 +12,7 @@ export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
   const { colors } = useTheme();
   // A rolling digit is ten text views, so the digits mount after the editor's first frame.
   const isPastFirstFrame = useDeferredValue(true, false);
-  // They also roll up from zero on mount, so plain text stands in until `digits` first changes.
+  // They also roll up from zero on mount, so plain text is shown until `digits` first changes.
   const [initialDigits] = useState(digits);
   const [hasChanged, setHasChanged] = useState(false);
   if (!hasChanged && digits !== initialDigits) {

@@ -5,6 +5,7 @@ import { formatRepeat, FREQUENCY_LABELS, isCustomRepeat } from '../../util/draft
 import DetailRow from '../ui/DetailRow';
 import MenuSheet from '../ui/MenuSheet';
 import LockedRow from './LockedRow';
+import useRepeatEndPrompt from './useRepeatEndPrompt';
 
 const OPTIONS = [
   { value: null, label: 'Never' },
@@ -13,9 +14,24 @@ const OPTIONS = [
 
 const LOCKED_REASON = 'Set in another app, and kept as it is.';
 
-export default function RepeatRow({ repeat, hasUnknownRule, onEdit }) {
+export default function RepeatRow({ repeat, storedRepeat, dateKey, hasUnknownRule, onEdit }) {
+  const askForEnd = useRepeatEndPrompt(dateKey);
   const { showSheet } = useSheets();
   const isLocked = isCustomRepeat(repeat, hasUnknownRule);
+
+  async function changeFrequency(frequency) {
+    if (frequency === null || frequency === storedRepeat?.frequency) {
+      onEdit({ repeat: frequency && storedRepeat });
+      return;
+    }
+    // A count is never written, and dropping it unasked would make the series endless.
+    const untilDateKey = repeat?.occurrenceCount
+      ? await askForEnd(repeat)
+      : (repeat?.untilDateKey ?? null);
+    if (untilDateKey !== undefined) {
+      onEdit({ repeat: { frequency, untilDateKey, occurrenceCount: null } });
+    }
+  }
 
   async function pickFrequency() {
     const selectedValue = repeat?.frequency ?? null;
@@ -25,8 +41,7 @@ export default function RepeatRow({ repeat, hasUnknownRule, onEdit }) {
       selectedValue,
     });
     if (frequency !== undefined && frequency !== selectedValue) {
-      const untilDateKey = repeat?.untilDateKey ?? null;
-      onEdit({ repeat: frequency && { frequency, untilDateKey, occurrenceCount: null } });
+      await changeFrequency(frequency);
     }
   }
 

@@ -1,6 +1,6 @@
 import useEventDetails from '../../hooks/useEventDetails';
 import { createPlaceholderDetails } from '../../util/draft/sources';
-import Notice from '../ui/Notice';
+import DetailsNotice from './DetailsNotice';
 import EventCard from './EventCard';
 import EventForm from './EventForm';
 
@@ -8,20 +8,7 @@ import EventForm from './EventForm';
 export default function SavedEventEditor({ event }) {
   const { data, error, refetch } = useEventDetails(event);
   const details = data ?? createPlaceholderDetails(event);
-
-  let notice = null;
-  if (error?.code === 'notFound') {
-    notice = <Notice isFlush message="This event was deleted or moved in another app." />;
-  } else if (error && !data) {
-    notice = (
-      <Notice
-        isFlush
-        message="Couldn’t read this event’s alarm and repeat."
-        actionLabel="Try again"
-        onAction={() => refetch()}
-      />
-    );
-  }
+  const notice = <DetailsNotice error={error} hasDetails={Boolean(data)} onRetry={refetch} />;
 
   return event.readOnlyReason ? (
     <EventCard details={details} notice={notice} />

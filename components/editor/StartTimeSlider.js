@@ -9,8 +9,8 @@ import { LAST_STEP_MINUTES } from '../../util/draft/limits';
 import {
   getStartViewport,
   MAX_SPAN_MINUTES,
-  STRIP_END_MINUTES,
-  STRIP_START_MINUTES,
+  TRACK_END_MINUTES,
+  TRACK_START_MINUTES,
 } from '../../util/draft/sliderGeometry';
 import { MIN_TOUCH_SIZE, RADIUS, SPRING } from '../../util/theme/tokens';
 import { formatMinutesOfDay } from '../../util/time/format';
@@ -39,8 +39,8 @@ export default function StartTimeSlider({
     valueMinutes: startMinutes,
     minMinutes: 0,
     maxMinutes: LAST_STEP_MINUTES,
-    minScrollMinutes: STRIP_START_MINUTES,
-    maxScrollMinutes: STRIP_END_MINUTES,
+    minScrollMinutes: TRACK_START_MINUTES,
+    maxScrollMinutes: TRACK_END_MINUTES,
     trackWidth,
     edgeInset: EDGE_INSET,
     getViewport: getStartViewport,
@@ -53,7 +53,7 @@ export default function StartTimeSlider({
   );
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: (STRIP_START_MINUTES - viewport.get().startMinutes) * pointsPerMinute },
+      { translateX: (TRACK_START_MINUTES - viewport.get().startMinutes) * pointsPerMinute },
     ],
   }));
   const followStyle = useAnimatedStyle(() => ({ transform: [{ translateX: handleX.get() }] }));

@@ -5,9 +5,9 @@ import TextInput from '../ui/TextInput';
 /**
  * A text field that grows with its text.
  *
- * @param {boolean} [props.allowsLineBreaks] Otherwise the return key closes the keyboard.
+ * @param {boolean} [props.canBreakLines] Otherwise the return key closes the keyboard.
  */
-export default function WrappingTextInput({ allowsLineBreaks, style, ...props }) {
+export default function WrappingTextInput({ canBreakLines, style, ...props }) {
   const singleParagraphProps = {
     returnKeyType: 'done',
     blurOnSubmit: true,
@@ -16,7 +16,7 @@ export default function WrappingTextInput({ allowsLineBreaks, style, ...props })
   return (
     <TextInput
       multiline
-      {...(!allowsLineBreaks && singleParagraphProps)}
+      {...(!canBreakLines && singleParagraphProps)}
       {...props}
       style={[styles.input, style]}
     />

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useSheets } from '../../context/SheetContext';
 import ConfirmSheet from '../ui/ConfirmSheet';
-import useCloseEditor from './useCloseEditor';
+import useCloseScreen from '../../hooks/useCloseScreen';
 
 /**
  * Asks before any navigation action removes the editor while `hasChanges`, and holds the editor
@@ -31,7 +31,7 @@ export default function useDiscardGuard({ hasChanges, isSaving, message }) {
     }
   });
 
-  const close = useCloseEditor();
+  const close = useCloseScreen();
 
   function forceClose() {
     isForced.current = true;

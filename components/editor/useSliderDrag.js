@@ -18,11 +18,11 @@ import {
   snapToStep,
 } from '../../util/draft/sliderGeometry';
 import { SPRING } from '../../util/theme/tokens';
+import { MS_PER_SECOND } from '../../util/time/units';
 
 /** A drag that is vertical before it is horizontal scrolls the page instead. */
 const ACTIVE_OFFSET_X = [-3, 3];
 const FAIL_OFFSET_Y = [-12, 12];
-const MS_PER_SECOND = 1000;
 
 /**
  * Drags a value in minutes along a track, on the UI thread. The viewport scrolls while the handle

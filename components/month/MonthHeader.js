@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import { useTheme } from '../../context/ThemeProvider';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
 import { formatDateKey } from '../../util/time/dateKeys';
 import IconButton from '../ui/IconButton';
@@ -27,6 +28,8 @@ export default function MonthHeader({
 }) {
   const { colors } = useTheme();
   const { weekStart } = useDisplay();
+  const monthName = formatDateKey(monthStartKey, 'MMMM YYYY');
+  useAnnouncement(monthName);
   const step = isPickerOpen ? YEAR_STEP : MONTH_STEP;
   const initials = [...WEEKDAY_INITIALS.slice(weekStart), ...WEEKDAY_INITIALS.slice(0, weekStart)];
 
@@ -40,8 +43,8 @@ export default function MonthHeader({
           onPress={onTogglePicker}
           style={styles.month}
         >
-          <Text variant="subtitle" aria-live="polite" style={styles.monthName}>
-            {formatDateKey(monthStartKey, 'MMMM YYYY')}
+          <Text variant="subtitle" style={styles.monthName}>
+            {monthName}
           </Text>
           <View style={isPickerOpen && styles.flipped}>
             <ChevronDown size={18} color={colors.onBackground} />

@@ -35,14 +35,12 @@ const EmptyHeader = () => null;
  * @param {string} [props.selectedDateKey] Decides the first month shown; today by default.
  * @param {string} [props.minDateKey] Earlier days are disabled.
  * @param {string} [props.longPressLabel] Names the long-press action for screen readers.
- * @param {React.ComponentType} [props.Footer] Rendered below the grid, with `onClose`.
  */
 export default function MonthSheet({
   title,
   selectedDateKey,
   minDateKey,
   longPressLabel,
-  Footer,
   onClose,
 }) {
   const { todayKey, weekStart } = useDisplay();
@@ -112,7 +110,6 @@ export default function MonthSheet({
           )}
         </Animated.View>
       </GestureDetector>
-      {Footer && <Footer onClose={onClose} />}
     </GestureHandlerRootView>
   );
 }

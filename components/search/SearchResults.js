@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useCalendarsById } from '../../hooks/useCalendars';
 import useSearchIndex from '../../hooks/useSearchIndex';
@@ -28,7 +28,7 @@ function getPlaceholder(queryText, isLoading) {
   return {
     title: 'No results',
     message: `Nothing matches “${toLabel(queryText, MAX_HEADING_LENGTH)}”. Try fewer or shorter words.`,
-    areEyesClosed: true,
+    hasClosedEyes: true,
   };
 }
 
@@ -39,7 +39,11 @@ export default function SearchResults({ queryText }) {
   const { upcoming, past } = searchEvents(pages, queryText);
   const items = [...withHeading('Upcoming', upcoming), ...withHeading('Past', past)];
 
-  const openEvent = (event) => navigation.navigate('Editor', { event });
+  function openEvent(event) {
+    // On Android this screen stays attached, and its field would keep the keyboard.
+    Keyboard.dismiss();
+    navigation.navigate('Editor', { event });
+  }
 
   return (
     <>

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import { useDisplay } from '../../context/DisplayProvider';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { formatCount, formatDateWithYear } from '../../util/time/format';
 import Text from '../ui/Text';
 
@@ -10,16 +11,18 @@ export default function SearchStatus({ resultCount, isLoading, firstDateKey, las
   const { colors } = useTheme();
   const display = useDisplay();
   const range = `${formatDateWithYear(firstDateKey, display)} – ${formatDateWithYear(lastDateKey, display)}`;
+  const countText = formatCount(resultCount, 'result');
+  useAnnouncement(!isLoading && countText);
   return (
     <View style={styles.status}>
       <Text
         testID="search-status"
         variant="label"
         color="onBackgroundMuted"
-        aria-live={isLoading ? 'off' : 'polite'}
+
         style={styles.text}
       >
-        {`${formatCount(resultCount, 'result')} · ${range}`}
+        {`${countText} · ${range}`}
       </Text>
       {isLoading && (
         <ActivityIndicator size="small" color={colors.primary} aria-label="Searching" />

@@ -5,7 +5,7 @@ import { useCalendars } from '../../hooks/useCalendars';
 import groupCalendarsByAccount from '../../util/calendar/groupCalendarsByAccount';
 import DetailRow from '../ui/DetailRow';
 import GroupLabel from '../ui/GroupLabel';
-import CalendarRow from './CalendarRow';
+import CalendarVisibilityRow from './CalendarVisibilityRow';
 import SettingsSection from './SettingsSection';
 
 export default function CalendarsSection() {
@@ -38,7 +38,7 @@ export default function CalendarsSection() {
         <View key={account.sourceName}>
           <GroupLabel>{account.sourceName}</GroupLabel>
           {account.calendars.map((calendar) => (
-            <CalendarRow key={calendar.id} calendar={calendar} />
+            <CalendarVisibilityRow key={calendar.id} calendar={calendar} />
           ))}
         </View>
       ))}

@@ -23,7 +23,7 @@ const EYES_CLOSED_MS = 130;
 /** The mascot hops whenever `hopKey` changes, and blinks. With Reduce Motion it stands still. */
 export default function AnimatedMascot({ size, hopKey }) {
   const isMotionReduced = useReducedMotion();
-  const [areEyesClosed, setAreEyesClosed] = useState(false);
+  const [hasClosedEyes, setAreEyesClosed] = useState(false);
   // 1 is the top of the hop. The landing spring overshoots below 0, which squashes the body.
   const elevation = useSharedValue(0);
 
@@ -33,11 +33,11 @@ export default function AnimatedMascot({ size, hopKey }) {
 
   useEffect(() => {
     if (!isMotionReduced) {
-      const delayMs = areEyesClosed ? EYES_CLOSED_MS : EYES_OPEN_MS;
-      const timeoutId = setTimeout(() => setAreEyesClosed(!areEyesClosed), delayMs);
+      const delayMs = hasClosedEyes ? EYES_CLOSED_MS : EYES_OPEN_MS;
+      const timeoutId = setTimeout(() => setAreEyesClosed(!hasClosedEyes), delayMs);
       return () => clearTimeout(timeoutId);
     }
-  }, [areEyesClosed, isMotionReduced]);
+  }, [hasClosedEyes, isMotionReduced]);
 
   const hopStyle = useAnimatedStyle(() => {
     const lift = Math.max(elevation.get(), 0);
@@ -54,7 +54,7 @@ export default function AnimatedMascot({ size, hopKey }) {
 
   return (
     <Animated.View testID="animated-mascot" style={[styles.mascot, hopStyle]}>
-      <Mascot size={size} areEyesClosed={areEyesClosed} />
+      <Mascot size={size} hasClosedEyes={hasClosedEyes} />
     </Animated.View>
   );
 }

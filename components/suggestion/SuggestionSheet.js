@@ -4,8 +4,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import useIsLargeText from '../../hooks/useIsLargeText';
+import { NO_TARGET_CALENDAR_MESSAGE } from '../../util/draft/targetCalendars';
 import { formatDuration } from '../../util/time/format';
+import useNewEvent from '../events/useNewEvent';
 import Button from '../ui/Button';
+import Notice from '../ui/Notice';
 import Text from '../ui/Text';
 import AnimatedMascot from './AnimatedMascot';
 
@@ -18,6 +21,7 @@ function getAccessibleText({ title, durationMinutes }) {
 /** Sheet content. "Add this" closes it with the Editor's route parameters. */
 export default function SuggestionSheet({ initialSuggestion, getNextSuggestion, onClose }) {
   const { todayKey } = useDisplay();
+  const { canAddEvents } = useNewEvent();
   const isLargeText = useIsLargeText();
   const [suggestion, setSuggestion] = useState(initialSuggestion);
   const { id, title, durationMinutes } = suggestion;
@@ -45,8 +49,10 @@ export default function SuggestionSheet({ initialSuggestion, getNextSuggestion, 
         <Text variant="subtitle" style={styles.line}>{`${title} `}</Text>
         <Text variant="subtitle" style={styles.line}>{`— ${formatDuration(durationMinutes)}`}</Text>
       </View>
+      {!canAddEvents && <Notice isFlush message={NO_TARGET_CALENDAR_MESSAGE} />}
       <Button
         label="Add this"
+        isDisabled={!canAddEvents}
         onPress={() => onClose({ dateKey: todayKey, template: { title, durationMinutes } })}
       />
       <View style={[styles.secondaryActions, !isLargeText && styles.row]}>

@@ -14,6 +14,7 @@ export default function DaySurface({ dateKey, ...props }) {
       role={undefined}
       accessible={false}
       tabIndex={-1}
+      pressedOpacity={0.8}
       unstable_pressDelay={PRESS_DELAY_MS}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={() => startNewEvent(dateKey)}

@@ -6,7 +6,7 @@ import Text from '../ui/Text';
 export default function EmptyWeekMessage() {
   return (
     <View style={styles.container}>
-      <Mascot size={64} areEyesClosed />
+      <Mascot size={64} hasClosedEyes />
       <Text variant="large" style={styles.message}>
         Nothing planned — hold a day to add one.
       </Text>

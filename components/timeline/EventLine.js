@@ -10,7 +10,7 @@ import ColorDot from '../ui/ColorDot';
 import Text from '../ui/Text';
 
 /** A row's dot, title and time. At large text sizes the time goes below the whole title. */
-export default function EventLine({ entry, color, variant, isMuted, animatedStyle }) {
+export default function EventLine({ entry, color, variant, isMuted, isExpanded, animatedStyle }) {
   const display = useDisplay();
   const { isLargeText } = useTimeline();
   const textProps = isMuted
@@ -21,8 +21,8 @@ export default function EventLine({ entry, color, variant, isMuted, animatedStyl
       <Text
         variant={variant === 'row' ? 'body' : 'large'}
         {...textProps}
-        numberOfLines={isLargeText ? undefined : 2}
-        style={!isLargeText && styles.filling}
+        numberOfLines={isLargeText || isExpanded ? undefined : 2}
+        style={[styles.title, !isLargeText && styles.filling]}
       >
         {getEventTitle(entry.event)}
       </Text>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   blockLine: { gap: 12 },
-  filling: { flex: 1 },
+  filling: { flex: 1, minWidth: 0 },
+  title: { textAlign: 'left' },
 });

@@ -7,7 +7,7 @@ import { useTimeline } from '../../context/TimelineContext';
 import useRowSwipe from '../../hooks/useRowSwipe';
 import { collapseRow, useRowPhase } from '../../store/rowExpansionStore';
 import { setDayDetail, useTimelineStore } from '../../store/timelineStore';
-import { getEventAccessibilityLabel } from '../../util/calendar/eventText';
+import { getEventAccessibilityLabel, getEventTitle } from '../../util/calendar/eventText';
 import { RADIUS } from '../../util/theme/tokens';
 import { getRowKey } from '../../util/timeline/timelineDays';
 import IconButton from '../ui/IconButton';
@@ -81,6 +81,7 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
             color={calendar?.color}
             variant={variant}
             isMuted={isMuted}
+            isExpanded={isExpanded}
             animatedStyle={swipe.lineStyle}
           />
         </Touchable>
@@ -92,7 +93,7 @@ export default function EventRow({ entry, dateKey, variant, isMuted, hiddenCount
           />
         ) : (
           <IconButton
-            label="Actions"
+            label={`Actions for ${getEventTitle(event)}`}
             icon={EllipsisVertical}
             size={18}
             color="onBackgroundMuted"

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDisplay } from '../../context/DisplayProvider';
 import { useCalendars, useVisibleCalendars } from '../../hooks/useCalendars';
 import { useTimelineStore } from '../../store/timelineStore';
+import { NO_TARGET_CALENDAR_MESSAGE } from '../../util/draft/targetCalendars';
 import MessageView from '../ui/MessageView';
 import LoadError from './LoadError';
 import TimelineDataProvider from './TimelineDataProvider';
@@ -23,16 +24,16 @@ export default function TimelineBody() {
   if (calendars?.length === 0) {
     return (
       <MessageView
-        areEyesClosed
+        hasClosedEyes
         title="No calendars yet"
-        message="No calendar accepts new events. Add a calendar account in your phone’s settings, and it will appear here."
+        message={`${NO_TARGET_CALENDAR_MESSAGE} Add a calendar account in your phone’s settings, and it will appear here.`}
       />
     );
   }
   if (visibleCalendars?.length === 0) {
     return (
       <MessageView
-        areEyesClosed
+        hasClosedEyes
         title="All calendars are hidden"
         message="Switch one on to see your week."
         actionLabel="Choose calendars"

@@ -9,8 +9,8 @@ import useFeedback from '../../hooks/useFeedback';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import useTimelineScroll from '../../hooks/useTimelineScroll';
 import { SCROLL_RANGE_DAYS, setVisibleDates } from '../../store/timelineStore';
+import { NO_TARGET_CALENDAR_MESSAGE } from '../../util/draft/targetCalendars';
 import { createItemTypeGetter, listDateKeys } from '../../util/timeline/timelineDays';
-import { NO_WRITABLE_CALENDAR_MESSAGE } from '../events/useNewEvent';
 import Notice from '../ui/Notice';
 import BatchedScrollView, { BATCH_DISTANCE } from './BatchedScrollView';
 import EarlierButton from './EarlierButton';
@@ -47,7 +47,7 @@ export default function TimelineList({ startDateKey }) {
 
   return (
     <TimelineContext value={{ ...actions, calendarsById, isLargeText, vibrate, scrollIntoView }}>
-      {!actions.canAddEvents && <Notice message={NO_WRITABLE_CALENDAR_MESSAGE} />}
+      {!actions.canAddEvents && <Notice message={NO_TARGET_CALENDAR_MESSAGE} />}
       <View ref={viewportRef} collapsable={false} style={styles.viewport}>
         <FlashList
           ref={listRef}

@@ -10,7 +10,7 @@ const COLORS = {
 };
 
 /** Pip, the lark. Decorative: screen readers skip it. */
-export default function Mascot({ size, areEyesClosed }) {
+export default function Mascot({ size, hasClosedEyes }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 120 120" aria-hidden>
       <Path d="M50 103v10M68 103v10" stroke={COLORS.leg} strokeWidth={4} strokeLinecap="round" />
@@ -26,7 +26,7 @@ export default function Mascot({ size, areEyesClosed }) {
       />
       <Path d="M24 62c16-2 26 0 26 12 0 10-5 15-16 14-7-6-10-15-10-26z" fill={COLORS.feather} />
       <Path d="M70 56l15-1-6 11z" fill={COLORS.beak} />
-      {areEyesClosed ? (
+      {hasClosedEyes ? (
         <Path
           d="M56 48q6 6 12 0M81 46q5 5 10 0"
           fill="none"

@@ -5,10 +5,10 @@ import Mascot from './Mascot';
 import Text from './Text';
 
 /** An empty or error state that fills its parent: the mascot, what happened and what to do next. */
-export default function MessageView({ title, message, actionLabel, onAction, areEyesClosed }) {
+export default function MessageView({ title, message, actionLabel, onAction, hasClosedEyes }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Mascot size={96} areEyesClosed={areEyesClosed} />
+      <Mascot size={96} hasClosedEyes={hasClosedEyes} />
       <Text variant="subtitle" role="heading" style={styles.title}>
         {title}
       </Text>

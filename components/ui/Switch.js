@@ -7,7 +7,7 @@ import { RADIUS, SPRING } from '../../util/theme/tokens';
 const THUMB_TRAVEL = 20;
 
 /**
- * The picture of a switch. Put it in a Touchable or DetailRow with `role="switch"` and
+ * A non-interactive switch indicator. Put it in a Touchable or DetailRow with `role="switch"` and
  * `aria-checked`, so that the label is part of the touch target.
  */
 export default function Switch({ isOn }) {

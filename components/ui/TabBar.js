@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
 import { setIsTabBarVisible } from '../../store/toastStore';
@@ -10,6 +10,9 @@ import Touchable from './Touchable';
 
 /** Labels stop growing here so that the bar keeps `TAB_BAR_HEIGHT`, as the system's bars do. */
 const MAX_LABEL_SCALE = 1.4;
+
+/** React Native maps no VoiceOver trait to `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The `tabBar` of a bottom tab navigator. `icons` holds a lucide icon for each route name. */
 export default function TabBar({ state, navigation, insets, icons }) {
@@ -44,7 +47,7 @@ export default function TabBar({ state, navigation, insets, icons }) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={route.name}
               aria-selected={isSelected}
               onPress={() => selectTab(route)}

@@ -3,15 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../context/ThemeProvider';
 import { removeToastHeight, setToastHeight } from '../../store/toastStore';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
-import Text from './Text';
-import Touchable from './Touchable';
+import { MAX_CONTENT_WIDTH } from '../../util/theme/tokens';
+import Banner from './Banner';
 
-export default function Toast({ message, isError, actionLabel, onAction }) {
-  const { colors } = useTheme();
-  const Icon = isError ? CircleAlert : Check;
+export default function Toast({ isError, ...props }) {
   const toastId = useId();
   useEffect(() => () => removeToastHeight(toastId), [toastId]);
 
@@ -20,19 +16,14 @@ export default function Toast({ message, isError, actionLabel, onAction }) {
       onLayout={({ nativeEvent }) => setToastHeight(toastId, nativeEvent.layout.height)}
       style={styles.column}
     >
-      <View testID="toast" style={[styles.toast, { backgroundColor: colors.onBackground }]}>
-        <Icon size={18} color={colors.background} />
-        <Text weight="semibold" color="background" style={styles.message}>
-          {message}
-        </Text>
-        {actionLabel && (
-          <Touchable onPress={onAction} style={styles.action}>
-            <Text weight="bold" color="background">
-              {actionLabel}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+      <Banner
+        {...props}
+        testID="toast"
+        icon={isError ? CircleAlert : Check}
+        color="background"
+        backgroundColor="onBackground"
+        style={styles.toast}
+      />
     </View>
   );
 }
@@ -44,20 +35,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: 20,
   },
-  toast: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 18,
-    borderRadius: RADIUS.control,
-  },
-  message: { flex: 1, paddingVertical: 12 },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    marginRight: -14,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.control,
-  },
+  toast: { minHeight: 52 },
 });

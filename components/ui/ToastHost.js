@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { useIsTabBarVisible } from '../../store/toastStore';
 import { TAB_BAR_HEIGHT } from '../../util/theme/tokens';
+import WindowOverlay from './WindowOverlay';
 
 const BOTTOM_GAP = 12;
 
@@ -14,6 +16,7 @@ export default function ToastHost() {
       position="bottom-center"
       offset={bottom + tabBarHeight + BOTTOM_GAP}
       visibleToasts={1}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? WindowOverlay : undefined}
       swipeToDismissDirection="left"
     />
   );

@@ -15,7 +15,7 @@ export default function Touchable({ style, pressedOpacity = 0.55, onLongPress, .
   const { colors } = useTheme();
   const hasLongPressed = useRef(false);
 
-  // The release that ends a long press must not become a click on whatever the press opened.
+  // In the dev entry's browser, the release of a long press would click whatever the press opened.
   const longPressProps = onLongPress && {
     onTouchStart() {
       hasLongPressed.current = false;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,20 +8,18 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SearchField from '../../components/ui/SearchField';
 import useChosenTimeZone from '../../hooks/useChosenTimeZone';
+import useCloseScreen from '../../hooks/useCloseScreen';
 import { updateSettings } from '../../store/settingsStore';
 
 export default function TimeZoneScreen() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [query, setQuery] = useState('');
   // The value at opening: a live one would shift the rows while the screen slides out.
   const [chosenTimeZone] = useState(useChosenTimeZone());
 
   function selectTimeZone(timeZone) {
-    // The second press of a double tap arrives after the screen has lost focus.
-    if (navigation.isFocused()) {
-      updateSettings({ timeZone });
-      navigation.goBack();
-    }
+    updateSettings({ timeZone });
+    closeScreen();
   }
 
   return (

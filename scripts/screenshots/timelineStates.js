@@ -64,7 +64,7 @@ module.exports = {
     },
   },
   'sheet-row-menu': {
-    prepare: (page) => getButton(getRow(page, 'Design review'), 'Actions').tap(),
+    prepare: (page) => getButton(page, 'Actions for Design review').tap(),
   },
   'sheet-move': {
     async prepare(page) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import pressByRole from '../support/pressByRole';
+import pressByRole, { pressTab } from '../support/pressByRole';
 import renderApp from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -15,7 +15,7 @@ test('a render error shows a message, and "Try again" restarts at the Timeline',
     },
   });
 
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
 
   await pressByRole('button', 'Try again');

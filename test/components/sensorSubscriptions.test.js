@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import pressByRole from '../support/pressByRole';
+import pressByRole, { pressTab } from '../support/pressByRole';
 import renderApp, { advanceTime, setAppState } from '../support/renderApp';
 import { HOME } from '../support/scenarioEvents';
 
@@ -9,9 +9,9 @@ const SENSOR_COUNT = 2;
 test('runs the sensors only while the Timeline tab is selected', async () => {
   const { controls } = await renderApp();
   expect(controls.getSensorSubscriptionCount()).toBe(SENSOR_COUNT);
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   expect(controls.getSensorSubscriptionCount()).toBe(0);
-  await pressByRole('tab', 'Timeline');
+  await pressTab('Timeline');
   expect(controls.getSensorSubscriptionCount()).toBe(SENSOR_COUNT);
 });
 
@@ -46,8 +46,8 @@ test('stops the sensors when the app unmounts', async () => {
 
 test('leaves the proximity sensor off after its switch is turned off', async () => {
   const { controls } = await renderApp();
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   await pressByRole('switch', 'Cover for the time');
-  await pressByRole('tab', 'Timeline');
+  await pressTab('Timeline');
   expect(controls.getSensorSubscriptionCount()).toBe(SENSOR_COUNT - 1);
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { showTimeOverlay } from '../../store/timeOverlayStore';
-import pressByRole from '../support/pressByRole';
+import pressByRole, { pressTab } from '../support/pressByRole';
 import renderApp, { advanceTime, setAppState } from '../support/renderApp';
 
 function queryOverlay() {
@@ -53,7 +53,7 @@ describe('where the screen stays on under the hand, as on Android', () => {
   test('does not appear after the user has left the Timeline', async () => {
     const setProximity = await renderWithSensor();
     await setProximity(true);
-    await pressByRole('tab', 'Settings');
+    await pressTab('Settings');
     await advanceTime(1000);
     expect(queryOverlay()).toBeNull();
   });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { settleApp } from './renderApp';
 
@@ -6,4 +7,9 @@ import { settleApp } from './renderApp';
 export default async function pressByRole(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await settleApp();
+}
+
+/** VoiceOver has no trait for a tab, so on iOS a tab is a button. */
+export function pressTab(name) {
+  return pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }

@@ -20,11 +20,8 @@ export function toLabel(text, maxLength = MAX_LABEL_LENGTH) {
   if (line.length <= maxLength) {
     return line;
   }
-  // A trailing high surrogate is half of an emoji.
-  return `${line
-    .slice(0, maxLength)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd()}…`;
+  // Drops a short word that the limit cuts through, or else half of an emoji.
+  return `${line.slice(0, maxLength).replace(/ \S{0,12}$|[\uD800-\uDBFF]$/, '')}…`;
 }
 
 export function getEventTitle(event, maxLength) {

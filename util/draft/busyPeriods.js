@@ -2,7 +2,7 @@ import { getEventTitle } from '../calendar/eventText';
 import { toEpochDay } from '../time/dateKeys';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { toWallClockMs } from '../time/zones';
-import { clamp, STRIP_END_MINUTES, STRIP_START_MINUTES } from './sliderGeometry';
+import { clamp, TRACK_END_MINUTES, TRACK_START_MINUTES } from './sliderGeometry';
 
 const MAX_OVERLAP_TITLE_LENGTH = 40;
 
@@ -22,16 +22,16 @@ export function getOtherTimedEvents(entries, editedEvent) {
 /** Returns the visible parts of `events`, in wall-clock minutes from the start of `dateKey`. */
 export function getBusyPeriods(events, dateKey, timeZone) {
   const midnightMs = toEpochDay(dateKey) * MS_PER_DAY;
-  function toStripMinutes(instantMs) {
+  function toTrackMinutes(instantMs) {
     const minutes = (toWallClockMs(instantMs, timeZone) - midnightMs) / MS_PER_MINUTE;
-    return clamp(minutes, STRIP_START_MINUTES, STRIP_END_MINUTES);
+    return clamp(minutes, TRACK_START_MINUTES, TRACK_END_MINUTES);
   }
   return events
     .map(({ key, calendarId, timing }) => ({
       key,
       calendarId,
-      startMinutes: toStripMinutes(timing.startMs),
-      endMinutes: toStripMinutes(timing.endMs),
+      startMinutes: toTrackMinutes(timing.startMs),
+      endMinutes: toTrackMinutes(timing.endMs),
     }))
     .filter((period) => period.endMinutes > period.startMinutes);
 }

@@ -112,12 +112,12 @@ function resolveTiming({ source: { timing }, timeZone }, edits, fields) {
   };
 }
 
-export function getNearestAlarmOffset(source) {
+function getNearestAlarmOffset(source) {
   return getRelativeOffsets(source.alarms)[0] ?? null;
 }
 
 /** A stored "1 day before" keeps its meaning across an all-day switch. Other offsets stay. */
-function getStoredAlarmOffset(source, isAllDay) {
+export function getStoredAlarmOffset(source, isAllDay) {
   const offset = getNearestAlarmOffset(source);
   const isLocked = source.alarms.some((alarm) => alarm.type === 'location');
   const isDayBefore = offset === getDayBeforeOffset(source.timing.isAllDay);

@@ -12,10 +12,10 @@ export const MAX_SPAN_MINUTES = 6 * MINUTES_PER_HOUR;
 const MIN_DURATION_SPAN_MINUTES = 2 * MINUTES_PER_HOUR;
 const MIN_DURATION_HEADROOM_MINUTES = 15;
 
-/** The day strip extends past both midnights, so that the marker never sits on its edge. */
-export const STRIP_START_MINUTES = -30;
-export const STRIP_END_MINUTES = MINUTES_PER_DAY + 90;
-/** A resting marker outside these fractions of the strip's width is centred again. */
+/** The start time slider extends past both midnights, so that the marker never sits on its edge. */
+export const TRACK_START_MINUTES = -30;
+export const TRACK_END_MINUTES = MINUTES_PER_DAY + 90;
+/** A resting marker outside these fractions of the slider's width is centred again. */
 const MIN_RESTING_FRACTION = 0.2;
 const MAX_RESTING_FRACTION = 0.75;
 
@@ -35,7 +35,7 @@ export function snapToStep(minutes) {
 }
 
 /**
- * Returns the resting viewport of the day strip, which stays near the optional `current` one while
+ * Returns the resting viewport of the start time slider, which stays near the optional `current` one while
  * the marker fits that. It starts at a half hour, so that no hour label is cut by an edge.
  */
 export function getStartViewport(startMinutes, current) {
@@ -45,7 +45,7 @@ export function getStartViewport(startMinutes, current) {
   const leftMinutes = isMarkerInView ? current.startMinutes : startMinutes - MAX_SPAN_MINUTES / 2;
   const alignedMinutes = (Math.floor(leftMinutes / MINUTES_PER_HOUR) + 0.5) * MINUTES_PER_HOUR;
   return {
-    startMinutes: clamp(alignedMinutes, STRIP_START_MINUTES, STRIP_END_MINUTES - MAX_SPAN_MINUTES),
+    startMinutes: clamp(alignedMinutes, TRACK_START_MINUTES, TRACK_END_MINUTES - MAX_SPAN_MINUTES),
     spanMinutes: MAX_SPAN_MINUTES,
   };
 }

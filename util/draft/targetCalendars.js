@@ -1,3 +1,5 @@
+export const NO_TARGET_CALENDAR_MESSAGE = 'No calendar accepts new events.';
+
 /** Returns the calendars that accept events and whose events the phone lists. */
 export function getTargetCalendars(calendars) {
   return calendars.filter((calendar) => calendar.allowsModifications && calendar.isAvailable);

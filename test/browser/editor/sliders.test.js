@@ -59,7 +59,7 @@ for (const [x, expectedStart] of [
   [4, '00:00'],
   [386, '23:55'],
 ]) {
-  test(`the strip scrolls to ${expectedStart} while the marker is held at its edge`, async ({
+  test(`the slider scrolls to ${expectedStart} while the marker is held at its edge`, async ({
     page,
   }) => {
     await openNewEvent(page);

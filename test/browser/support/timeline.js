@@ -1,5 +1,5 @@
 /** Steps that several Timeline tests share. */
-const { getButton, getRow, getSheet } = require('./locators');
+const { getButton, getSheet } = require('./locators');
 const { waitForFrame } = require('./touch');
 
 /** Presses `name` in the open sheet. A string matches the start of the button's name. */
@@ -11,7 +11,7 @@ async function pressInSheet(page, name) {
 
 /** @param scope A page, or a locator such as a day. */
 async function runRowAction(scope, title, actionLabel) {
-  const button = getButton(getRow(scope, title), 'Actions');
+  const button = getButton(scope, `Actions for ${title}`);
   await button.tap();
   await pressInSheet(button.page(), actionLabel);
 }

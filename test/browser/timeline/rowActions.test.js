@@ -46,7 +46,7 @@ test('an Undo toast hides behind a sheet and the editor, and then returns', asyn
   await openApp(page, { events: [dentist, pottery] });
   await deleteDentist(page);
   await getButton(page, 'Undo').waitFor();
-  await getButton(getRow(getDay(page, '2027-01-12'), 'Pottery'), 'Actions').tap();
+  await getButton(getDay(page, '2027-01-12'), 'Actions for Pottery').tap();
   await expect(getToast(page)).toBeHidden({ timeout: TOAST_EXIT_TIMEOUT_MS });
   await pressInSheet(page, 'Edit');
   await getButton(page, 'Save').waitFor();

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DIAL_POSITIONS, DIAL_SIZE } from '../../../util/draft/dialGeometry';
+import pressByRole from '../../support/pressByRole';
 import renderApp, { advanceTime, settleApp } from '../../support/renderApp';
 import { createTimedEvent, HOLIDAYS, HOME, WORK } from '../../support/scenarioEvents';
 
@@ -50,9 +51,8 @@ export async function openSavedEvent(scenarioEvent, options) {
   return app;
 }
 
-export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settleApp();
+export function press(name, role = 'button') {
+  return pressByRole(role, name);
 }
 
 export function typeTitle(text) {

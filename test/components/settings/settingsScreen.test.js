@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../../store/settingsStore';
-import pressByRole from '../../support/pressByRole';
+import pressByRole, { pressTab } from '../../support/pressByRole';
 import renderApp, { advanceTime } from '../../support/renderApp';
 import { HOLIDAYS, HOME, WORK } from '../../support/scenarioEvents';
 
 async function renderSettings(scenario, options) {
   const app = await renderApp(scenario, options);
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   return app;
 }
 

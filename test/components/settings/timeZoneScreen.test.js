@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSettings } from '../../../store/settingsStore';
-import pressByRole from '../../support/pressByRole';
+import pressByRole, { pressTab } from '../../support/pressByRole';
 import renderApp, { settleApp } from '../../support/renderApp';
 
 async function renderPicker(scenario) {
   await renderApp(scenario);
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   await pressByRole('button', /Time zone/);
 }
 

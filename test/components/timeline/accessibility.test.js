@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import renderApp, { advanceTime, settleApp } from '../../support/renderApp';
@@ -95,14 +95,21 @@ test('restores an event once for a double press of Undo', async () => {
 });
 
 test.each([2, 3])(
-  'stacks a row and keeps its title whole at font scale %i and 320 pt',
+  'stacks a row and keeps its title, day and time whole at font scale %i and 320 pt',
   async (fontScale) => {
     const title = 'Parents’ evening with the new teachers in the big school hall';
     await renderApp(
       { events: [createTimedEvent(title, '2027-03-10T17:00Z')] },
       { ...OPTIONS, window: { width: 320, fontScale } },
     );
-    expect(screen.getByText(title).props.numberOfLines).toBeUndefined();
+    const texts = [title, 'Wed', '18:00'].map((text) =>
+      within(screen.getByTestId('day-2027-03-10')).getByText(text),
+    );
+    expect(texts.map(({ props }) => props.numberOfLines ?? props.maxFontSizeMultiplier)).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
     expect(screen.getByTestId('day-2027-03-10')).not.toHaveStyle({ flexDirection: 'row' });
   },
 );

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../store/settingsStore';
+import { pressTab } from '../../support/pressByRole';
 import renderApp, { advanceTime, setAppState, settleApp } from '../../support/renderApp';
 import { createTimedEvent, HOME, WORK } from '../../support/scenarioEvents';
 
@@ -47,11 +48,9 @@ test('does not name a chosen zone with the phone’s offset', async () => {
 
 test('reloads when the Timeline regains focus', async () => {
   const { controls } = await renderApp();
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
-  await settleApp();
+  await pressTab('Settings');
   const queryCount = controls.getQueryLog().length;
-  fireEvent.press(screen.getByRole('tab', { name: 'Timeline' }));
-  await settleApp();
+  await pressTab('Timeline');
   expect(controls.getQueryLog().length).toBeGreaterThan(queryCount);
 });
 

@@ -88,7 +88,7 @@ test('the duration bar spans two hours at first', () => {
   expect(getDurationViewport(60)).toEqual({ startMinutes: 0, spanMinutes: 120 });
 });
 
-test('the day strip stays still until the marker rests near an edge', () => {
+test('the start time slider stays still until the marker rests near an edge', () => {
   const viewport = getStartViewport(720);
   expect(getStartViewport(780, viewport)).toEqual(viewport);
   expect(getStartViewport(880, viewport).startMinutes).toBe(690);

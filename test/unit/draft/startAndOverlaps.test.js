@@ -33,7 +33,7 @@ test('another occurrence of the edited series is another event, listed once', ()
   expect(getOtherTimedEvents(entries, edited)).toEqual([other]);
 });
 
-test('a ten-year event is cut to the strip, and one outside it is left out', () => {
+test('a ten-year event is cut to the slider, and one outside it is left out', () => {
   const events = [
     createEvent('Decade', '2020-01-01T00:00Z', '2030-01-01T00:00Z'),
     createEvent('Tomorrow', '2027-03-12T09:00Z', '2027-03-12T10:00Z'),

@@ -22,6 +22,10 @@ test('does not cut an emoji in half', () => {
   expect(toLabel('ab🎉cd', 3)).toBe('ab…');
 });
 
+test('shortens at a word boundary', () => {
+  expect(toLabel('Meeting with the head of year', 27)).toBe('Meeting with the head of…');
+});
+
 test('keeps right-to-left text as it is', () => {
   expect(getEventTitle({ title: 'موعد الطبيب 🦷' })).toBe('موعد الطبيب 🦷');
 });

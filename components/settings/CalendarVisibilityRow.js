@@ -3,7 +3,7 @@ import DetailRow from '../ui/DetailRow';
 import SwitchRow from './SwitchRow';
 
 /** The visibility switch of one calendar. */
-export default function CalendarRow({ calendar }) {
+export default function CalendarVisibilityRow({ calendar }) {
   const { id, title, color, allowsModifications, isAvailable } = calendar;
   const isVisible = !useSetting('hiddenCalendarIds').includes(id);
 
