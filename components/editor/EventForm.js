@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDisplay } from '../../context/DisplayProvider';
 import { useSheets } from '../../context/SheetContext';
+import useIsPastFirstFrame from '../../hooks/useIsPastFirstFrame';
 import { clearDraft, editDraft, useDraftStore } from '../../store/draftStore';
 import { quoteEventTitle } from '../../util/calendar/eventText';
 import { hasUnsavedChanges } from '../../util/draft/changes';
@@ -47,6 +48,7 @@ function getDiscardMessage(editedEvent, draft) {
 export default function EventForm({ source, editedEvent, isLoading, notice }) {
   const insets = useSafeAreaInsets();
   const { showSheet } = useSheets();
+  const isPastFirstFrame = useIsPastFirstFrame();
   const base = useDraftBase(source);
   const edits = useDraftStore((state) => state.edits);
   useEffect(() => clearDraft, []);
@@ -125,15 +127,19 @@ export default function EventForm({ source, editedEvent, isLoading, notice }) {
               )}
             </View>
           </View>
-          <DetailFields
-            base={base}
-            draft={draft}
-            locationError={errors.location}
-            editedEvent={editedEvent}
-            isLoaded={!isLoading}
-            onEdit={editFields}
-          />
-          {editedEvent && <DeleteRow event={editedEvent} onDeleted={forceClose} />}
+          {isPastFirstFrame && (
+            <DetailFields
+              base={base}
+              draft={draft}
+              locationError={errors.location}
+              editedEvent={editedEvent}
+              isLoaded={!isLoading}
+              onEdit={editFields}
+            />
+          )}
+          {isPastFirstFrame && editedEvent && (
+            <DeleteRow event={editedEvent} onDeleted={forceClose} />
+          )}
         </View>
       </KeyboardAwareScrollView>
     </>

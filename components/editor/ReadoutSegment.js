@@ -1,7 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeProvider';
+import useIsPastFirstFrame from '../../hooks/useIsPastFirstFrame';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../util/theme/tokens';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -11,7 +12,7 @@ import RollingDigits, { READOUT_TEXT_PROPS, READOUT_TEXT_STYLE } from './Rolling
 export default function ReadoutSegment({ label, digits, isSelected, onPress }) {
   const { colors } = useTheme();
   // A rolling digit is ten text views, so the digits mount after the editor's first frame.
-  const isPastFirstFrame = useDeferredValue(true, false);
+  const isPastFirstFrame = useIsPastFirstFrame();
   // They also roll up from zero on mount, so plain text is shown until `digits` first changes.
   const [initialDigits] = useState(digits);
   const [hasChanged, setHasChanged] = useState(false);

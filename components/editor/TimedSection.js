@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../context/DisplayProvider';
 import useDayEntries from '../../hooks/useDayEntries';
 import useFeedback from '../../hooks/useFeedback';
+import useIsPastFirstFrame from '../../hooks/useIsPastFirstFrame';
 import { formatOverlap, getBusyPeriods, getOtherTimedEvents } from '../../util/draft/busyPeriods';
 import { setUnitValue } from '../../util/draft/dialGeometry';
 import getAdjacentStart from '../../util/draft/getAdjacentStart';
@@ -28,6 +29,7 @@ function useOtherEvents(dateKey, editedEvent) {
 export default function TimedSection({ draft, editedEvent, onEdit }) {
   const { timeZone } = useDisplay();
   const { vibrate } = useFeedback();
+  const isPastFirstFrame = useIsPastFirstFrame();
   const [unit, setUnit] = useState('hour');
   const { dateKey, startMinutes, durationMinutes, maxDurationMinutes, timing } = draft;
   const { events, busyPeriods } = useOtherEvents(dateKey, editedEvent);
@@ -69,20 +71,24 @@ export default function TimedSection({ draft, editedEvent, onEdit }) {
           onStep={(direction) => stepStart(unit, direction)}
         />
       </View>
-      <StartTimeSlider
-        startMinutes={startMinutes}
-        durationMinutes={durationMinutes}
-        busyPeriods={busyPeriods}
-        onChange={changeStart}
-        onStep={(direction) => stepStart('minute', direction)}
-      />
-      <DurationControl
-        durationMinutes={durationMinutes}
-        maxDurationMinutes={maxDurationMinutes}
-        onChange={changeDuration}
-      />
-      {/* Below the bar, so that its appearance moves no control from under a finger. */}
-      {overlapText && <InlineMessage icon={Layers} text={overlapText} />}
+      {isPastFirstFrame && (
+        <>
+          <StartTimeSlider
+            startMinutes={startMinutes}
+            durationMinutes={durationMinutes}
+            busyPeriods={busyPeriods}
+            onChange={changeStart}
+            onStep={(direction) => stepStart('minute', direction)}
+          />
+          <DurationControl
+            durationMinutes={durationMinutes}
+            maxDurationMinutes={maxDurationMinutes}
+            onChange={changeDuration}
+          />
+          {/* Below the bar, so that its appearance moves no control from under a finger. */}
+          {overlapText && <InlineMessage icon={Layers} text={overlapText} />}
+        </>
+      )}
     </View>
   );
 }

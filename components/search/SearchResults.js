@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useCalendarsById } from '../../hooks/useCalendars';
@@ -11,6 +12,11 @@ import MessageView from '../ui/MessageView';
 import SectionHeading from '../ui/SectionHeading';
 import SearchResultRow from './SearchResultRow';
 import SearchStatus from './SearchStatus';
+
+const RESULT_PAGE_SIZE = 100;
+
+/** Short, because every keystroke replaces the rows. */
+const DRAW_DISTANCE = 120;
 
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
@@ -36,7 +42,10 @@ export default function SearchResults({ queryText }) {
   const navigation = useNavigation();
   const calendarsById = useCalendarsById();
   const { pages, coveredDates, isLoading, hasError, failedCalendarIds } = useSearchIndex();
-  const { upcoming, past } = searchEvents(pages, queryText);
+  const [maxResultCount, setMaxResultCount] = useState(RESULT_PAGE_SIZE);
+  const { upcoming, past } = searchEvents(pages, queryText, maxResultCount);
+  const resultCount = upcoming.length + past.length;
+  const hasMoreResults = resultCount === maxResultCount;
   const items = [...withHeading('Upcoming', upcoming), ...withHeading('Past', past)];
 
   function openEvent(event) {
@@ -50,7 +59,8 @@ export default function SearchResults({ queryText }) {
       <LoadNotice hasError={hasError} failedCalendarIds={failedCalendarIds} />
       {queryText !== '' && coveredDates && (
         <SearchStatus
-          resultCount={upcoming.length + past.length}
+          resultCount={resultCount}
+          hasMoreResults={hasMoreResults}
           isLoading={isLoading}
           {...coveredDates}
         />
@@ -72,6 +82,10 @@ export default function SearchResults({ queryText }) {
                 onPress={openEvent}
               />
             )
+          }
+          drawDistance={DRAW_DISTANCE}
+          onEndReached={
+            hasMoreResults ? () => setMaxResultCount(maxResultCount + RESULT_PAGE_SIZE) : undefined
           }
           maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
           keyboardDismissMode="on-drag"

@@ -7,11 +7,19 @@ import { formatCount, formatDateWithYear } from '../../util/time/format';
 import Text from '../ui/Text';
 
 /** The number of results and the dates that the search has covered so far. */
-export default function SearchStatus({ resultCount, isLoading, firstDateKey, lastDateKey }) {
+export default function SearchStatus({
+  resultCount,
+  hasMoreResults,
+  isLoading,
+  firstDateKey,
+  lastDateKey,
+}) {
   const { colors } = useTheme();
   const display = useDisplay();
   const range = `${formatDateWithYear(firstDateKey, display)} – ${formatDateWithYear(lastDateKey, display)}`;
-  const countText = formatCount(resultCount, 'result');
+  const countText = hasMoreResults
+    ? `First ${resultCount} results`
+    : formatCount(resultCount, 'result');
   useAnnouncement(!isLoading && countText);
   return (
     <View style={styles.status}>

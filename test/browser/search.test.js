@@ -53,3 +53,18 @@ test('search says when nothing matches', async ({ page }) => {
   await searchFor(page, 'zebra');
   await expect(page.getByText('No results')).toBeVisible();
 });
+
+test('more results load at the end of a long list', async ({ page }) => {
+  const runs = Array.from({ length: 130 }, (_, index) =>
+    createTimedEvent(`Run ${index}`, '2027-02-01T07:00+01:00'),
+  );
+  await openApp(page, { events: runs });
+  await getButton(page, 'Search').tap();
+  await page.getByTestId('search-input').fill('run');
+  await expect(page.getByTestId('search-status')).toContainText('First 100 results');
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    expect(await page.getByTestId('search-status').textContent()).toContain('130 results');
+  }).toPass();
+});

@@ -42,8 +42,9 @@ export function createSearchPage(events, { nowMs, todayKey, timeZone }) {
  * matching occurrence, or else at its latest.
  *
  * @param {SearchPage[]} pages In the order of `listSearchRanges`.
+ * @param {number} [maxResultCount] The scan stops here, so that one typed letter costs little.
  */
-export function searchEvents(pages, queryText) {
+export function searchEvents(pages, queryText, maxResultCount = Infinity) {
   const words = normalizeForSearch(queryText).split(/\s+/).filter(Boolean);
   const foundIds = new Set();
 
@@ -51,6 +52,9 @@ export function searchEvents(pages, queryText) {
     const events = [];
     for (const page of pages) {
       for (const { event, text, notesText } of page[listName]) {
+        if (foundIds.size === maxResultCount) {
+          return events;
+        }
         const isMatch = words.every((word) => text.includes(word) || notesText.includes(word));
         const id = event.seriesId ?? event.key;
         if (isMatch && !foundIds.has(id)) {

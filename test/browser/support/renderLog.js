@@ -4,7 +4,7 @@
 function installRenderLog() {
   const PERFORMED_WORK_FLAG = 1;
   const TRACKED_ID_PATTERN = /^(day-|event-row$|timeline-)/;
-  const log = { commitCount: 0, rendered: [], root: null };
+  const log = { commitCount: 0, emptyCommitCount: 0, renderCount: 0, rendered: [], root: null };
 
   /** A fiber whose children are its alternate's was skipped, along with its whole subtree. */
   function visitFiber(fiber, trackedAncestors) {
@@ -13,6 +13,7 @@ function installRenderLog() {
       ? [...trackedAncestors, fiber.stateNode]
       : trackedAncestors;
     if (fiber.flags & PERFORMED_WORK_FLAG) {
+      log.renderCount += 1;
       log.rendered.push(...ancestors);
     }
     if (fiber.child !== fiber.alternate?.child) {
@@ -27,9 +28,10 @@ function installRenderLog() {
     supportsFiber: true,
     inject: () => 1,
     onCommitFiberRoot(rendererId, root) {
-      log.commitCount += 1;
+      const { renderCount } = log;
       log.root = root;
       visitFiber(root.current, []);
+      log[log.renderCount > renderCount ? 'commitCount' : 'emptyCommitCount'] += 1;
     },
   };
 }
@@ -40,16 +42,17 @@ function enableRenderLog(page) {
 }
 
 /**
- * Runs `action` and returns its `commitCount`, and in `renderedIds` the test id of each day, row and
- * Timeline part inside which a component rendered.
+ * Runs `action` and returns `commitCount`, `emptyCommitCount` for the further commits that rendered
+ * nothing, and in `renderedIds` the test id of each day, row and Timeline part that rendered.
  */
 async function recordRenders(page, action) {
   await page.evaluate(() => {
-    Object.assign(globalThis.renderLog, { commitCount: 0, rendered: [] });
+    Object.assign(globalThis.renderLog, { commitCount: 0, emptyCommitCount: 0, rendered: [] });
   });
   await action();
   return page.evaluate(() => ({
     commitCount: globalThis.renderLog.commitCount,
+    emptyCommitCount: globalThis.renderLog.emptyCommitCount,
     renderedIds: [...new Set(globalThis.renderLog.rendered)].map(
       (element) => element.dataset.testid,
     ),

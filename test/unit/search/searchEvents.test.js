@@ -64,6 +64,16 @@ test('lists an event that spans two ranges once', () => {
   expect(search('trip', [trip], [trip])).toEqual({ upcoming: [trip], past: [] });
 });
 
+test('stops at maxResultCount with the results nearest to now', () => {
+  const [past, soon, late] = ['2027-03-01', '2027-03-09', '2027-03-20'].map((dateKey) =>
+    createEventOn(dateKey, 'Hike'),
+  );
+  expect(searchEvents([createSearchPage([past, late, soon], CLOCK)], 'hike', 1)).toEqual({
+    upcoming: [soon],
+    past: [],
+  });
+});
+
 test('covers a year back and two years ahead', () => {
   const ranges = listSearchRanges('2027-01-11');
   expect(getCoveredDates(ranges, ranges.length)).toEqual({
