@@ -47,11 +47,13 @@ export default function MonthDay({ date, marking, onPress, onLongPress }) {
           {date.day}
         </Text>
       </View>
-      <View style={styles.dots}>
-        {dotColors.map((color) => (
-          <ColorDot key={color} color={color} size={5} />
-        ))}
-      </View>
+      {dotColors.length > 0 && (
+        <View style={styles.dots}>
+          {dotColors.map((color) => (
+            <ColorDot key={color} color={color} size={5} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }

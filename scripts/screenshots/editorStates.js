@@ -1,7 +1,7 @@
 const { getButton, getDay, getRow, getToast } = require('../../test/browser/support/locators');
 const { callControl } = require('../../test/browser/support/openApp');
 
-async function openNewEvent(page, title = 'Coffee with Sam') {
+async function openNewEvent(page, title = 'Coffee and cake') {
   await getButton(page, 'New event').tap();
   await page.getByTestId('title-input').fill(title);
 }
@@ -38,7 +38,7 @@ module.exports = {
     },
   },
   'editor-invalid-title': {
-    prepare: (page) => openNewEvent(page, 'Coffee with Sam and the team. '.repeat(9)),
+    prepare: (page) => openNewEvent(page, 'Coffee and cake with the team. '.repeat(9)),
   },
   'editor-failed-save': {
     async prepare(page) {

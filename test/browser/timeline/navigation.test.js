@@ -94,6 +94,7 @@ test('with 10,000 events, only the visible weeks and a margin are queried and mo
   );
   await openApp(page, { events });
   await expect(getDay(page, '2027-01-11').getByTestId('event-row')).toHaveCount(4);
+  await expect(page.getByTestId('loading-bar')).toHaveCount(0);
   const queries = await callControl(page, 'getQueryLog');
   expect(queries.map((query) => query.startDateKey)).toEqual([
     '2027-01-11',

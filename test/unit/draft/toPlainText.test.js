@@ -17,7 +17,7 @@ test.each([
 test.each([
   'a < b',
   'a <b and c> d',
-  'Sam <name@example.com>',
+  'Office <name@example.com>',
   'Join <https://example.com/meeting>',
   '  Fish &amp; chips\n\n\n<insert name>  ',
 ])('leaves the plain text %j untouched', (notes) => {
