@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
@@ -30,7 +30,7 @@ export default function DurationSlider({
 }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const { gesture, handleX, isPressed } = useSliderDrag({
+  const { gesture, handleX, isPressed, fadeInStyle } = useSliderDrag({
     testID: 'duration-drag',
     valueMinutes: durationMinutes,
     minMinutes: MIN_DURATION_MINUTES,
@@ -52,14 +52,10 @@ export default function DurationSlider({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
+      <Animated.View
         {...getAdjustableProps('Duration', durationText, onStep)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[
-          styles.track,
-          width === 0 && styles.unmeasured,
-          { backgroundColor: colors.surface },
-        ]}
+        style={[styles.track, fadeInStyle, { backgroundColor: colors.surface }]}
       >
         <Animated.View style={[styles.bar, { backgroundColor: colors.primary }, barStyle]} />
         {hasLabel && (
@@ -70,7 +66,7 @@ export default function DurationSlider({
             <GripVertical size={18} strokeWidth={2.6} color={colors.onPrimary} />
           </Animated.View>
         </Animated.View>
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }
@@ -83,7 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: BAR_RADIUS,
     cursor: 'pointer',
   },
-  unmeasured: { opacity: 0 },
   bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: BAR_RADIUS },
   handle: {
     position: 'absolute',

@@ -34,7 +34,7 @@ export default function StartTimeSlider({
   const display = useDisplay();
   const [trackWidth, setTrackWidth] = useState(0);
   const pointsPerMinute = trackWidth / MAX_SPAN_MINUTES;
-  const { gesture, handleX, viewport, isPressed } = useSliderDrag({
+  const { gesture, handleX, viewport, isPressed, fadeInStyle } = useSliderDrag({
     testID: 'start-drag',
     valueMinutes: startMinutes,
     minMinutes: 0,
@@ -63,10 +63,10 @@ export default function StartTimeSlider({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
+      <Animated.View
         {...getAdjustableProps('Start time', formatMinutesOfDay(startMinutes, display), onStep)}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-        style={[styles.slider, trackWidth === 0 && styles.unmeasured]}
+        style={[styles.slider, fadeInStyle]}
       >
         <View style={[styles.track, { backgroundColor: colors.surface }]}>
           <Animated.View style={scrollStyle}>
@@ -88,14 +88,13 @@ export default function StartTimeSlider({
             style={[styles.marker, { backgroundColor: colors.onBackground }, markerStyle]}
           />
         </Animated.View>
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   slider: { overflow: 'hidden', cursor: 'pointer' },
-  unmeasured: { opacity: 0 },
   track: { height: 36, marginVertical: 4, borderRadius: RADIUS.tile, overflow: 'hidden' },
   event: { position: 'absolute', top: 4, bottom: 4, borderRadius: 8 },
   handle: {

@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
+  useAnimatedStyle,
   useDerivedValue,
   useFrameCallback,
   useSharedValue,
   withSpring,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -23,6 +25,7 @@ import { MS_PER_SECOND } from '../../util/time/units';
 /** A drag that is vertical before it is horizontal scrolls the page instead. */
 const ACTIVE_OFFSET_X = [-3, 3];
 const FAIL_OFFSET_Y = [-12, 12];
+const FADE_IN = { duration: 120 };
 
 /**
  * Drags a value in minutes along a track, on the UI thread. The viewport scrolls while the handle
@@ -135,5 +138,10 @@ export default function useSliderDrag({
     getPositionOf(handleMinutes.get(), trackWidth, viewport.get()),
   );
 
-  return { gesture, handleX, viewport, isPressed };
+  // Animated, because the positions follow a new `trackWidth` a few frames after React's commit.
+  const fadeInStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(trackWidth > 0 ? 1 : 0, FADE_IN),
+  }));
+
+  return { gesture, handleX, viewport, isPressed, fadeInStyle };
 }
